@@ -1,0 +1,2 @@
+/** What the PDF workers do for sealing. */
+export const sealTasks = {};
