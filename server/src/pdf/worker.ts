@@ -1,0 +1,40 @@
+import { move, transferableSymbol, valueSymbol } from 'piscina';
+
+import {
+  movableBuffers,
+  type TaskCall,
+  type TaskInput,
+  type TaskName,
+} from './messages';
+import { PdfRefusal } from './refusal';
+import { tasks } from './tasks';
+
+const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
+  tasks;
+
+function withBytesMoved(result: unknown): unknown {
+  const isRecord =
+    typeof result === 'object' &&
+    result !== null &&
+    !ArrayBuffer.isView(result);
+  return move({
+    [valueSymbol]: { result },
+    [transferableSymbol]: movableBuffers(
+      isRecord ? Object.values(result) : [result],
+    ),
+  });
+}
+
+export default async function runTask<Name extends TaskName>({
+  name,
+  input,
+}: TaskCall<Name>): Promise<unknown> {
+  try {
+    return withBytesMoved(await handlers[name](input));
+  } catch (error) {
+    if (error instanceof PdfRefusal) {
+      return { refusal: error.reply };
+    }
+    throw error;
+  }
+}
