@@ -1,0 +1,83 @@
+import type { FileStore } from '../device/types';
+import type { HttpClient } from '../http/httpClient';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_CACHE_BYTES = 200 * MEGABYTE;
+// Listing the folder is slow, so its size is checked only now and then.
+const DOWNLOADS_BETWEEN_TRIMS = 20;
+
+export interface RemoteFile {
+  /** A path on the server whose bytes never change. */
+  url: string;
+  /** A signing session's token. Left out, the account's is used. */
+  bearer?: string;
+}
+
+/**
+ * Pages and sealed PDFs on disk. Picked files, which may be unsynced work,
+ * live in another folder and are never evicted.
+ */
+export interface FileCache {
+  /** The file's path, once it has been downloaded. */
+  get: (userId: string | null, file: RemoteFile) => Promise<string>;
+  clear: () => Promise<void>;
+}
+
+export function createFileCache(
+  files: FileStore,
+  http: Pick<HttpClient, 'download'>,
+  maxBytes: number = MAX_CACHE_BYTES,
+): FileCache {
+  const underWay = new Map<string, Promise<string>>();
+  let downloads = 0;
+
+  async function fetchOnce(
+    folder: string,
+    path: string,
+    file: RemoteFile,
+  ): Promise<string> {
+    if (!(await files.exists(path))) {
+      if (downloads++ % DOWNLOADS_BETWEEN_TRIMS === 0) {
+        await evictOldest(files, folder, maxBytes);
+      }
+      await http.download({ ...file, path });
+    }
+    return path;
+  }
+
+  return {
+    get: (userId, file) => {
+      const folder = `cache/${userId ?? 'guest'}`;
+      const path = `${folder}/${fileNameOf(file.url)}`;
+      const fetching =
+        underWay.get(path) ??
+        fetchOnce(folder, path, file).finally(() => underWay.delete(path));
+      underWay.set(path, fetching);
+      return fetching;
+    },
+    clear: () => files.remove('cache'),
+  };
+}
+
+// iOS decides how to show a file by its extension.
+function fileNameOf(url: string): string {
+  const extension = url.includes('/image') ? 'webp' : 'pdf';
+  return `${url.slice(1).replace(/[^a-z0-9-]/gi, '_')}.${extension}`;
+}
+
+async function evictOldest(
+  files: FileStore,
+  folder: string,
+  maxBytes: number,
+): Promise<void> {
+  const stored = await files.list(folder);
+  const newestFirst = stored.sort((a, b) => b.modifiedAt - a.modifiedAt);
+
+  let bytes = 0;
+  for (const file of newestFirst) {
+    bytes += file.size;
+    if (bytes > maxBytes) {
+      await files.remove(file.path);
+    }
+  }
+}

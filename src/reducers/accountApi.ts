@@ -1,0 +1,112 @@
+import type {
+  Capabilities,
+  ChangePassword,
+  ConfirmEmail,
+  DeleteAccount,
+  EmailRequest,
+  LogIn,
+  MailProof,
+  ProfileChange,
+  ResetPassword,
+  Session,
+  SignUp,
+  User,
+} from '@paraph/domain/schemas/accounts';
+
+import type { ApiCall } from '../core/http/httpClient';
+import { api } from './api';
+import { beginSession, rememberUser, signOut } from './sessionThunks';
+import type { AppDispatch, AppThunk } from './types';
+
+function signedOutPost(url: string): (data: unknown) => ApiCall {
+  return data => ({ url, method: 'POST', data, bearer: null });
+}
+
+interface Lifecycle<Reply> {
+  dispatch: AppDispatch;
+  queryFulfilled: Promise<{ data: Reply }>;
+}
+
+/** Hands a successful reply to a thunk. A failure is the screen's to show. */
+function handReplyTo<Reply>(
+  thunk: (reply: Reply) => AppThunk<Promise<void>>,
+): (arg: unknown, lifecycle: Lifecycle<Reply>) => Promise<void> {
+  return async (_arg, { dispatch, queryFulfilled }) => {
+    const result = await queryFulfilled.catch(() => null);
+    if (result) {
+      await dispatch(thunk(result.data));
+    }
+  };
+}
+
+const accountApi = api.injectEndpoints({
+  endpoints: build => ({
+    signUp: build.mutation<Session, SignUp>({
+      query: signedOutPost('/auth/signup'),
+      onQueryStarted: handReplyTo(beginSession),
+    }),
+    logIn: build.mutation<Session, LogIn>({
+      query: signedOutPost('/auth/login'),
+      onQueryStarted: handReplyTo(beginSession),
+    }),
+    requestMagicLink: build.mutation<unknown, EmailRequest>({
+      query: signedOutPost('/auth/magic-link'),
+    }),
+    redeemMagicLink: build.mutation<Session, MailProof>({
+      query: signedOutPost('/auth/magic-link/redeem'),
+      onQueryStarted: handReplyTo(beginSession),
+    }),
+    requestPasswordReset: build.mutation<unknown, EmailRequest>({
+      query: signedOutPost('/auth/forgot-password'),
+    }),
+    resetPassword: build.mutation<Session, ResetPassword>({
+      query: signedOutPost('/auth/reset-password'),
+      onQueryStarted: handReplyTo(beginSession),
+    }),
+    confirmEmail: build.mutation<User, ConfirmEmail>({
+      query: data => ({ url: '/auth/verify-email', method: 'POST', data }),
+      onQueryStarted: handReplyTo(rememberUser),
+      // Documents and invites addressed to the account show from now on.
+      invalidatesTags: ['Dashboard', 'Documents', 'Team'],
+    }),
+    resendConfirmation: build.mutation<unknown, void>({
+      query: () => ({ url: '/auth/verify-email/resend', method: 'POST' }),
+    }),
+    me: build.query<User, void>({
+      query: () => ({ url: '/me' }),
+      onQueryStarted: handReplyTo(rememberUser),
+      providesTags: ['Me', 'Team'],
+    }),
+    changeProfile: build.mutation<User, ProfileChange>({
+      query: data => ({ url: '/me', method: 'PATCH', data }),
+      onQueryStarted: handReplyTo(rememberUser),
+    }),
+    changePassword: build.mutation<Session, ChangePassword>({
+      query: data => ({ url: '/me/password', method: 'POST', data }),
+      onQueryStarted: handReplyTo(beginSession),
+    }),
+    deleteAccount: build.mutation<unknown, DeleteAccount>({
+      query: data => ({ url: '/me/delete', method: 'POST', data }),
+      onQueryStarted: handReplyTo(signOut),
+    }),
+    capabilities: build.query<Capabilities, void>({
+      query: () => ({ url: '/capabilities' }),
+    }),
+  }),
+});
+
+export const {
+  useSignUpMutation,
+  useLogInMutation,
+  useRequestMagicLinkMutation,
+  useRedeemMagicLinkMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useConfirmEmailMutation,
+  useResendConfirmationMutation,
+  useMeQuery,
+  useChangeProfileMutation,
+  useChangePasswordMutation,
+  useDeleteAccountMutation,
+  useCapabilitiesQuery,
+} = accountApi;
