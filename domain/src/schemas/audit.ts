@@ -27,6 +27,8 @@ export type AuditAction = z.infer<typeof auditActionSchema>;
 export const auditEventSchema = z.object({
   id: z.string(),
   actor: z.string(),
+  /** Null where Paraph itself acted. */
+  actorEmail: z.string().nullable(),
   action: auditActionSchema,
   recipientId: z.string().nullable(),
   // Both are null where the caller may not see them.
