@@ -1,0 +1,22 @@
+import type { Box } from '@paraph/domain/schemas/fields';
+import type { PageSize } from '@paraph/domain/schemas/files';
+
+/** Where the upload's own form still wanted an answer. */
+export interface EmptyFormField extends Box {
+  page: number;
+  type: 'signature' | 'text' | 'checkbox' | 'dropdown';
+  name: string;
+  tooltip: string;
+  options: string[];
+  required: boolean;
+}
+
+/** The PDF that everyone sees and that is sealed, with what is known of it. */
+export interface WorkingPdf {
+  pdf: Uint8Array;
+  pages: PageSize[];
+  formFields: EmptyFormField[];
+  /** Only an uploaded PDF can have had either. */
+  wasSigned?: boolean;
+  hadAttachments?: boolean;
+}
