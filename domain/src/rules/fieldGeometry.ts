@@ -37,6 +37,10 @@ export function centreOf({ x, y, w, h }: Box): Point {
   return { x: x + w / 2, y: y + h / 2 };
 }
 
+export function sizeInPoints(box: Pick<Box, 'w' | 'h'>, page: PageSize): Size {
+  return { width: box.w * page.width, height: box.h * page.height };
+}
+
 export function contains({ x, y, w, h }: Box, point: Point): boolean {
   return point.x >= x && point.x <= x + w && point.y >= y && point.y <= y + h;
 }

@@ -181,3 +181,21 @@ export function readableScale(
   );
   return clamp(scale, 1, MAX_ZOOM);
 }
+
+/** Keeps the reader's place when the viewport changes, as when a phone turns. */
+export function carryCamera(
+  camera: Camera,
+  from: PageColumn,
+  to: PageColumn,
+): Camera {
+  const { scale } = camera;
+  const index = pageAt(from, camera, 0) - 1;
+  const before = from.frames[index];
+  const after = to.frames[index];
+  if (!before || !after) {
+    return keepInView(to, { x: 0, y: 0, scale });
+  }
+  const corner = { ...toPage(before, camera, { x: 0, y: 0 }), w: 0, h: 0 };
+  const { x, y } = toScreen(after, { x: 0, y: 0, scale }, corner);
+  return keepInView(to, { x: -x, y: -y, scale });
+}

@@ -1,0 +1,16 @@
+export interface PageSource {
+  /** `/files/{id}` for its owner, or `/documents/{id}` for any reader. */
+  basePath: string;
+  /** A signing session's token. Left out, the account's is used. */
+  bearer?: string;
+}
+
+const THUMBNAIL_PIXELS = 160;
+
+export function pagePdfUrl(basePath: string, page: number): string {
+  return `${basePath}/pages/${page}/pdf`;
+}
+
+export function thumbnailUrl(basePath: string, page: number): string {
+  return `${basePath}/pages/${page}/image?width=${THUMBNAIL_PIXELS}`;
+}

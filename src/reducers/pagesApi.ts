@@ -1,0 +1,23 @@
+import type { PageText, Suggestion } from '@paraph/domain/schemas/files';
+
+import { api } from './api';
+
+interface PageAddress {
+  basePath: string;
+  bearer?: string;
+  page: number;
+}
+
+export const { usePageTextQuery, useSuggestionsQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    pageText: build.query<PageText, PageAddress>({
+      query: ({ basePath, bearer, page }) => ({
+        url: `${basePath}/pages/${page}/text`,
+        bearer,
+      }),
+    }),
+    suggestions: build.query<{ items: Suggestion[] }, string>({
+      query: fileId => ({ url: `/files/${fileId}/suggestions` }),
+    }),
+  }),
+});
