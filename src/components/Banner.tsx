@@ -1,0 +1,60 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { type Tone, TONES } from '../styles/tones';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  title: string;
+  body?: string;
+  action?: Action;
+}
+
+export function Banner({
+  tone = 'info',
+  icon = ICONS[tone],
+  title,
+  body,
+  action,
+}: BannerProps): ReactNode {
+  const { ground, colour } = TONES[tone];
+  return (
+    <View className={clsx('flex-row gap-2.5 rounded-lg px-4 py-3', ground)}>
+      <View className='pt-px'>
+        <Icon name={icon} size={18} colour={colour} />
+      </View>
+      <View className='flex-1'>
+        <View accessible role='alert' className='gap-0.5'>
+          <Text size={14} weight='semibold' colour={colour}>
+            {title}
+          </Text>
+          {!!body && <Text size={14}>{body}</Text>}
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            className='-mb-2.5 justify-center self-start'>
+            <Text size={14} weight='bold' className='underline'>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

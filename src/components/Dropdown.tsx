@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
+
+import { Icon } from './Icon';
+import { Labelled, type LabelledProps } from './Labelled';
+import type { Option } from './option';
+import { FONTS } from '../styles/fonts';
+import { useColours } from '../styles/theme';
+
+// The library takes styles, not class names. These match `Input`.
+const styles = StyleSheet.create({
+  field: {
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderRadius: 12,
+    borderWidth: 1,
+  },
+  // The library makes only this text's row pressable, so it fills the field.
+  chosen: { paddingVertical: 14 },
+  list: { borderRadius: 12, borderWidth: 1, overflow: 'hidden' },
+});
+
+interface DropdownProps<Value> extends LabelledProps {
+  options: Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+export function Dropdown<Value extends string>({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  placeholder,
+  disabled,
+}: DropdownProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const fieldColours = error
+    ? { backgroundColor: colours['danger-tint'], borderColor: colours.danger }
+    : { backgroundColor: colours.canvas, borderColor: colours.line };
+
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <ElementDropdown
+        accessibilityLabel={label}
+        data={options}
+        labelField='label'
+        valueField='value'
+        value={value}
+        onChange={(option: Option<Value>) => onChange(option.value)}
+        placeholder={placeholder ?? t('choose')}
+        disable={disabled}
+        autoScroll={false}
+        maxHeight={280}
+        fontFamily={FONTS.medium}
+        activeColor={colours.subtle}
+        style={[styles.field, fieldColours]}
+        containerStyle={[
+          styles.list,
+          { backgroundColor: colours.surface, borderColor: colours.line },
+        ]}
+        placeholderStyle={[styles.chosen, { color: colours.muted }]}
+        selectedTextStyle={[styles.chosen, { color: colours.ink }]}
+        selectedTextProps={{ numberOfLines: 1 }}
+        itemTextStyle={{ color: colours.ink }}
+        renderRightIcon={() => <Icon name='chevron-down' colour='muted' />}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A tab has no way back, and gets a larger title. */
+  leading?: 'back' | 'close' | 'none';
+  onBack?: () => void;
+  /** Controls at the right edge. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  leading = 'back',
+  onBack,
+  children,
+}: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View className='bg-surface' style={{ paddingTop: top }}>
+      <View className='min-h-14 flex-row items-center px-1.5 py-1.5'>
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'back' ? 'arrow-left' : 'close'}
+            label={t(leading)}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+        <View className={clsx('flex-1 pr-2', leading === 'none' && 'pl-2.5')}>
+          <Text
+            role='heading'
+            size={leading === 'none' ? 20 : 18}
+            weight='bold'
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text
+              size={12}
+              colour='muted'
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

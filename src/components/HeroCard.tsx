@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Caption } from './Caption';
+import { Text } from './Text';
+
+interface HeroCardProps {
+  eyebrow: string;
+  headline: string;
+  body?: string;
+  children?: ReactNode;
+}
+
+export function HeroCard({
+  eyebrow,
+  headline,
+  body,
+  children,
+}: HeroCardProps): ReactNode {
+  return (
+    <View className='gap-4 rounded-xl bg-surface p-5'>
+      <View className='gap-1.5'>
+        <Caption>{eyebrow}</Caption>
+        <Text size={26} weight='bold' numberOfLines={3}>
+          {headline}
+        </Text>
+        {!!body && (
+          <Text size={14} colour='muted'>
+            {body}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

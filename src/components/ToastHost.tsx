@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import type { ToastTone } from './toast';
+import { FLOATING_SHADOW } from '../styles/shadow';
+
+const CLEAR_OF_TABS_AND_FOOTER = 112;
+
+const ICONS: Record<ToastTone, IconName> = {
+  success: 'check-circle',
+  info: 'information',
+  danger: 'alert-circle',
+};
+
+interface ToastPillProps {
+  tone: ToastTone;
+  message?: string;
+}
+
+function ToastPill({ tone, message }: ToastPillProps): ReactNode {
+  return (
+    <View
+      style={FLOATING_SHADOW}
+      className='mx-4 flex-row items-center gap-2 rounded-full border border-line bg-surface py-3 pl-4 pr-5'>
+      <Icon name={ICONS[tone]} size={20} colour={tone} />
+      <Text size={14} weight='semibold' numberOfLines={2} className='shrink'>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const TOASTS: ToastConfig = {
+  success: ({ text1 }) => <ToastPill tone='success' message={text1} />,
+  info: ({ text1 }) => <ToastPill tone='info' message={text1} />,
+  danger: ({ text1 }) => <ToastPill tone='danger' message={text1} />,
+};
+
+/** Draws what `showToast` is given. It goes last in the app, over the rest. */
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOASTS}
+      position='bottom'
+      bottomOffset={bottom + CLEAR_OF_TABS_AND_FOOTER}
+    />
+  );
+}

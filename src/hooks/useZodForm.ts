@@ -1,0 +1,101 @@
+import { type FormikErrors, setIn, useFormik } from 'formik';
+import { useState } from 'react';
+import type { ZodType } from 'zod';
+
+import { toApiError } from '../core/http/apiError';
+
+interface ZodFormOptions<Values, Parsed> {
+  schema: ZodType<Parsed>;
+  initialValues: Values;
+  /** Gets the values as the schema tidied them. What it throws is `failure`. */
+  onSubmit: (parsed: Parsed) => unknown;
+}
+
+interface FieldProps<Value> {
+  value: Value;
+  error: string | undefined;
+  onChangeText: (value: Value) => void;
+  onBlur: () => void;
+}
+
+export interface ZodForm<Values> {
+  values: Values;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** Why the last submission was refused, fit to show. */
+  failure: string | null;
+  /** Props for an `Input` or a `CodeInput`. */
+  field: <Name extends keyof Values & string>(
+    name: Name,
+  ) => FieldProps<Values[Name]>;
+  setValue: <Name extends keyof Values & string>(
+    name: Name,
+    value: Values[Name],
+  ) => void;
+  setValues: (patch: Partial<Values>) => void;
+  reset: (values?: Values) => void;
+  submit: () => void;
+}
+
+function firstErrors<Values>(
+  schema: ZodType,
+  values: Values,
+): FormikErrors<Values> {
+  const issues = schema.safeParse(values).error?.issues ?? [];
+  // From the last to the first, so that each field keeps its first issue.
+  return issues.reduceRight<FormikErrors<Values>>(
+    (errors, issue) =>
+      setIn(
+        errors,
+        issue.path.join('.'),
+        issue.message,
+      ) as FormikErrors<Values>,
+    {},
+  );
+}
+
+/** A Formik form that checks its values with the schema that the server uses. */
+export function useZodForm<Values extends object, Parsed>({
+  schema,
+  initialValues,
+  onSubmit,
+}: ZodFormOptions<Values, Parsed>): ZodForm<Values> {
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const formik = useFormik<Values>({
+    initialValues,
+    validate: values => firstErrors(schema, values),
+    onSubmit: async values => {
+      setFailure(null);
+      try {
+        await onSubmit(schema.parse(values));
+      } catch (error) {
+        setFailure(toApiError(error).message);
+      }
+    },
+  });
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    failure,
+    field: name => {
+      const { touched, error } = formik.getFieldMeta(name);
+      return {
+        value: formik.values[name],
+        error: touched ? error : undefined,
+        onChangeText: value => void formik.setFieldValue(name, value),
+        onBlur: () => void formik.setFieldTouched(name),
+      };
+    },
+    setValue: (name, value) => void formik.setFieldValue(name, value),
+    setValues: patch => void formik.setValues({ ...formik.values, ...patch }),
+    reset: values => formik.resetForm({ values }),
+    submit: () => {
+      if (!formik.isSubmitting) {
+        void formik.submitForm();
+      }
+    },
+  };
+}
