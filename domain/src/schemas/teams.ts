@@ -41,3 +41,10 @@ export const newTeamInviteSchema = z.object({
 export type NewTeamInvite = z.infer<typeof newTeamInviteSchema>;
 
 export const teamRoleChangeSchema = z.object({ role: teamRoleSchema });
+
+/** The caller's team, and the invitations that are addressed to the caller. */
+export const teamOverviewSchema = z.object({
+  team: teamSchema.nullable(),
+  invites: z.array(teamInviteSchema),
+});
+export type TeamOverview = z.infer<typeof teamOverviewSchema>;

@@ -1,0 +1,89 @@
+/** Whatever the server answered. Tests and seeds look into it freely. */
+type Json = ReturnType<typeof JSON.parse>;
+
+export interface Reply<Body = Json> {
+  status: number;
+  headers: Headers;
+  /** Undefined unless the reply is JSON. */
+  body: Body;
+  bytes: Buffer;
+}
+
+export interface UploadPart {
+  name: string;
+  bytes: Uint8Array;
+  type?: string;
+}
+
+/** A small client of the API. It gives every reply back, refusals too. */
+export class ApiClient {
+  constructor(
+    readonly url: string,
+    public accessToken?: string,
+    private readonly headers: Record<string, string> = {},
+  ) {}
+
+  get<Body = Json>(path: string): Promise<Reply<Body>> {
+    return this.request('GET', path);
+  }
+
+  post<Body = Json>(path: string, body?: unknown): Promise<Reply<Body>> {
+    return this.request('POST', path, body);
+  }
+
+  put<Body = Json>(path: string, body: unknown): Promise<Reply<Body>> {
+    return this.request('PUT', path, body);
+  }
+
+  patch<Body = Json>(path: string, body: unknown): Promise<Reply<Body>> {
+    return this.request('PATCH', path, body);
+  }
+
+  delete<Body = Json>(path: string): Promise<Reply<Body>> {
+    return this.request('DELETE', path);
+  }
+
+  upload<Body = Json>(path: string, parts: UploadPart[]): Promise<Reply<Body>> {
+    const form = new FormData();
+    for (const { name, bytes, type } of parts) {
+      form.append('file', new Blob([new Uint8Array(bytes)], { type }), name);
+    }
+    return this.request('POST', path, form);
+  }
+
+  withHeaders(headers: Record<string, string>): ApiClient {
+    return new ApiClient(this.url, this.accessToken, {
+      ...this.headers,
+      ...headers,
+    });
+  }
+
+  async request<Body = Json>(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<Reply<Body>> {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(new URL(path, this.url), {
+      method,
+      headers: {
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...(this.accessToken && {
+          authorization: `Bearer ${this.accessToken}`,
+        }),
+        ...this.headers,
+      },
+      body: body instanceof FormData ? body : JSON.stringify(body),
+    });
+
+    const { status, headers } = response;
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const gotJson = headers.get('content-type')?.includes('json');
+    return {
+      status,
+      headers,
+      bytes,
+      body: (gotJson ? JSON.parse(String(bytes)) : undefined) as Body,
+    };
+  }
+}

@@ -1,0 +1,2 @@
+// The sample data of `npm run dev` signs up the same way as the tests do.
+export { Account, bodyOf, signUp, uniqueEmail } from '../../../../dev/accounts';

@@ -1,0 +1,61 @@
+// The test server as a process of its own, for the app's Jest tests. It prints
+// its addresses as one line of JSON, and cleans up when its stdin closes.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+import { listenOnLoopback } from '../../../../dev/listen';
+import { makeContractPdf } from '../../../../dev/samples/contractPdf';
+import { withConnection } from '../../platform/database/withConnection';
+import { stopSignal } from '../../platform/stopSignal';
+import { signUp } from './accounts';
+import { startTestServer } from './testServer';
+
+const stopped = Promise.race([
+  once(process.stdin.resume(), 'end'),
+  stopSignal(),
+]);
+const server = await startTestServer();
+
+type Command = (input: ReturnType<typeof JSON.parse>) => unknown;
+
+const commands: Record<string, Command> = {
+  '/mails': ({ to }) => server.inbox.to(to),
+  '/next-mail': ({ to, subject }) =>
+    server.inbox.next(to, new RegExp(subject ?? '')),
+  '/refuse-mail': ({ to }) => server.inbox.refuse(to),
+  '/sms': ({ to }) => server.sms.to(to),
+  '/next-sms': ({ to }) => server.sms.next(to),
+  '/advance-clock': duration => server.clock.advance(duration),
+  '/run-recurring-jobs': () => server.runRecurringJobs(),
+  '/idle': () => server.idle(),
+  '/sql': ({ text, values }) =>
+    withConnection(server.services.config.databaseUrl, async connection => {
+      const { rows } = await connection.query(text, values);
+      return rows;
+    }),
+  '/sign-up': options => signUp(server, options),
+  '/sample-pdf': async options => ({
+    base64: Buffer.from(await makeContractPdf(options)).toString('base64'),
+  }),
+};
+
+const control = createServer(async (request, response) => {
+  response.setHeader('content-type', 'application/json');
+  // A kept connection could be closed just as a slow test reuses it.
+  response.setHeader('connection', 'close');
+  try {
+    const input = JSON.parse((await text(request)) || '{}');
+    response.end(
+      JSON.stringify((await commands[request.url ?? ''](input)) ?? {}),
+    );
+  } catch (error) {
+    response.writeHead(500).end(JSON.stringify({ message: String(error) }));
+  }
+});
+const controlUrl = `http://127.0.0.1:${await listenOnLoopback(control)}`;
+console.log(JSON.stringify({ url: server.url, controlUrl }));
+
+await stopped;
+await server.close();
+process.exit(0);

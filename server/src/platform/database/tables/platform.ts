@@ -1,0 +1,9 @@
+interface ThrottlesTable {
+  key: string;
+  uses: number;
+  resetsAt: Date;
+}
+
+export interface PlatformTables {
+  throttles: ThrottlesTable;
+}

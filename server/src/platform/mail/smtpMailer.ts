@@ -1,0 +1,62 @@
+import { createTransport, type NodemailerError } from 'nodemailer';
+
+import { isLoopback } from '../loopback';
+import { toHtml } from './htmlLayout';
+import type { Mailer, MailOutcome } from './mail';
+import { toPlainText } from './textLayout';
+
+export interface SmtpSettings {
+  url: string;
+  from: { name: string; address: string };
+}
+
+export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
+  const transport = createTransport({
+    url,
+    pool: true,
+    requireTLS: !isLoopback(url),
+    // A relay on this machine seldom has a certificate for "localhost".
+    ignoreTLS: isLoopback(url),
+    connectionTimeout: 15_000,
+    socketTimeout: 60_000,
+  });
+
+  return {
+    send: ({ to, onBehalfOf, ...content }) =>
+      transport
+        .sendMail({
+          from: onBehalfOf
+            ? { ...from, name: `${onBehalfOf.name} via ${from.name}` }
+            : from,
+          replyTo: onBehalfOf && {
+            name: onBehalfOf.name,
+            address: onBehalfOf.email,
+          },
+          to: { name: '', address: to },
+          subject: content.subject,
+          text: toPlainText(content),
+          html: toHtml(content),
+          headers: { 'Auto-Submitted': 'auto-generated' },
+        })
+        .then((): MailOutcome => ({ status: 'sent' }), asRefusal),
+    close: () => transport.close(),
+  };
+}
+
+const AUTHENTICATION_REQUIRED = 530;
+
+// A 5xx to the recipient or the message is about this one mail. A 5xx to the
+// login or the sender is the operator's to mend, so the mail is tried again.
+function asRefusal(error: NodemailerError): MailOutcome {
+  const { command, responseCode = 0, response = '' } = error;
+  const isAboutThisMail = command === 'RCPT TO' || command === 'DATA';
+  const isFinal =
+    responseCode >= 500 && responseCode !== AUTHENTICATION_REQUIRED;
+  if (!isAboutThisMail || !isFinal) {
+    throw error;
+  }
+  // A spam filter may quote the link that it disliked, which is a secret.
+  const reason =
+    command === 'DATA' ? `${responseCode} Message refused` : response;
+  return { status: 'refused', reason };
+}

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+
+import type { Storage } from './storage';
+
+export async function openDiskStorage(directory: string): Promise<Storage> {
+  const root = path.resolve(directory);
+  await fs.mkdir(root, { recursive: true, mode: 0o700 });
+  await fs.access(root, fs.constants.W_OK);
+
+  function pathOf(key: string): string {
+    const resolved = path.resolve(root, key);
+    if (!resolved.startsWith(root + path.sep)) {
+      throw new Error(`The storage key "${key}" leads outside the store.`);
+    }
+    return resolved;
+  }
+
+  return {
+    write: async (key, content) => writeDurably(pathOf(key), content),
+    read: async key => fs.readFile(pathOf(key)),
+    async open(key) {
+      const file = await fs.open(pathOf(key));
+      const { size } = await file.stat();
+      return { stream: file.createReadStream(), size };
+    },
+    has: async key =>
+      fs.access(pathOf(key)).then(
+        () => true,
+        () => false,
+      ),
+    remove: async key => fs.rm(pathOf(key), { force: true }),
+    removeFolder: async folder =>
+      fs.rm(pathOf(folder), { recursive: true, force: true }),
+  };
+}
+
+async function writeDurably(
+  target: string,
+  content: Uint8Array | Readable,
+): Promise<void> {
+  const folder = path.dirname(target);
+  const partial = `${target}.${randomUUID()}.partial`;
+
+  const firstNewFolder = await fs.mkdir(folder, {
+    recursive: true,
+    mode: 0o700,
+  });
+  try {
+    await fs.writeFile(partial, content, { mode: 0o600, flush: true });
+    await fs.rename(partial, target);
+  } catch (error) {
+    await fs.rm(partial, { force: true });
+    throw error;
+  }
+
+  // A new name survives a power cut only once the folder that lists it is synced.
+  await Promise.all([
+    syncFolder(folder),
+    firstNewFolder && syncFolder(path.dirname(firstNewFolder)),
+  ]);
+}
+
+async function syncFolder(folder: string): Promise<void> {
+  const handle = await fs.open(folder);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
