@@ -1,0 +1,76 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { showToast } from '../components/toast';
+import { i18n } from '../i18n';
+import { resumeSync, runDraftQueue } from '../reducers/drafts/draftQueue';
+import { keepDraftsStored } from '../reducers/drafts/draftStorage';
+import { selectDraftsWithNews } from '../reducers/drafts/selectors';
+import { useAppSelector } from '../reducers/hooks';
+import { selectGuest } from '../reducers/sessionSlice';
+import { useAppStore } from './useAppStore';
+import { useIsOnline } from './useIsOnline';
+import { useUser } from './useUser';
+
+/** The queue works behind any screen, so its news comes as toasts. */
+function useSyncNews(): void {
+  const { t } = useTranslation('drafts');
+  const drafts = useAppSelector(selectDraftsWithNews, shallowEqual);
+  const arrangingId = useAppSelector(state => state.drafts.arrangingId);
+  const guest = useAppSelector(selectGuest);
+  const toldIds = useRef<string[]>([]);
+
+  useEffect(() => {
+    if (guest) {
+      return;
+    }
+    const news = drafts.find(
+      ({ id }) => !toldIds.current.includes(id) && id !== arrangingId,
+    );
+    toldIds.current = drafts.map(({ id }) => id);
+    if (news) {
+      const title = news.title || t('untitled');
+      const key = news.conflictCopyId ? 'news.conflict' : 'news.failed';
+      showToast(t(key, { title }), 'danger');
+    }
+  }, [arrangingId, drafts, guest, t]);
+}
+
+/** Loads, stores and syncs the account's drafts. Mount it once. */
+export function useDraftSync(): void {
+  const store = useAppStore();
+  const userId = useUser().id;
+  const isOnline = useIsOnline();
+  useSyncNews();
+
+  useEffect(() => {
+    const session = new AbortController();
+    const onFailure = (): void =>
+      showToast(i18n.t('drafts:storageFailed'), 'danger');
+
+    keepDraftsStored(store, {
+      userId,
+      signal: session.signal,
+      onWriteFailed: onFailure,
+    }).catch(onFailure);
+    runDraftQueue(store, session.signal);
+    return () => session.abort();
+  }, [store, userId]);
+
+  useEffect(() => {
+    if (isOnline) {
+      store.dispatch(resumeSync());
+    }
+  }, [isOnline, store]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        store.dispatch(resumeSync());
+      }
+    });
+    return () => subscription.remove();
+  }, [store]);
+}
