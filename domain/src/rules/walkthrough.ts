@@ -8,6 +8,7 @@ import type {
   SignatureKind,
 } from '../schemas/signatures';
 import { inReadingOrder } from './readingOrder';
+import { nextRequiredField } from './walkthroughSelectors';
 
 export interface AdoptedSignature {
   signature: Signature;
@@ -50,6 +51,7 @@ export type WalkthroughAction =
   | { type: 'answer'; fieldId: string; value: string }
   /** Adopting again changes every field of that kind that is signed. */
   | { type: 'adopt'; kind: SignatureKind; adopted: AdoptedSignature }
+  /** Also moves on to the next required field, so that each takes one tap. */
   | { type: 'sign'; fieldId: string }
   | { type: 'unsign'; fieldId: string };
 
@@ -108,10 +110,16 @@ export function walkthroughReducer(
       return enter(walk.currentFieldId, {
         adopted: { ...adopted, [action.kind]: action.adopted },
       });
-    case 'sign':
+    case 'sign': {
+      const after = enter(action.fieldId, {
+        signed: { ...signed, [action.fieldId]: true },
+      });
+      const next = nextRequiredField(after);
+      return next ? { ...after, currentFieldId: next.id } : after;
+    }
     case 'unsign':
       return enter(action.fieldId, {
-        signed: { ...signed, [action.fieldId]: action.type === 'sign' },
+        signed: { ...signed, [action.fieldId]: false },
       });
   }
 }

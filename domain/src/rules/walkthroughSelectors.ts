@@ -75,6 +75,16 @@ export function nextRequiredField(walk: Walkthrough): Field | null {
   return findOnward(walk, field => isMissing(walk, field));
 }
 
+/** Steps back through every field that the signer can change, filled or not. */
+export function previousField(walk: Walkthrough): Field | null {
+  const backwards = { ...walk, fields: [...walk.fields].reverse() };
+
+  return findOnward(
+    backwards,
+    field => field.type !== 'date' && field.id !== walk.currentFieldId,
+  );
+}
+
 export function emptyOptionalFields(walk: Walkthrough): Field[] {
   return walk.fields.filter(field => !field.required && !isFilled(walk, field));
 }

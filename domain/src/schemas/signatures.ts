@@ -26,6 +26,7 @@ export const typedSignatureSchema = z.object({
   text: typedLine('A signature', MAX_NAME_LENGTH).min(1, 'Type your name.'),
   font: z.enum(HANDWRITINGS).default(DEFAULT_HANDWRITING),
 });
+export type TypedSignature = z.infer<typeof typedSignatureSchema>;
 
 export const signatureSchema = z.discriminatedUnion('kind', [
   drawnSignatureSchema,
