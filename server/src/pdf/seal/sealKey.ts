@@ -9,6 +9,8 @@ export interface SealKey {
   certificate: Uint8Array;
   /** Its issuers, nearest first. */
   chain: Uint8Array[];
+  subject: string;
+  /** SHA-256 of the certificate, in hex. */
   fingerprint: string;
   validFrom: Date;
   validTo: Date;
@@ -30,7 +32,8 @@ export async function loadSealKey(
     password,
     certificate: own.raw,
     chain: issuersOf(own, certificates).map(issuer => issuer.raw),
-    fingerprint: own.fingerprint256,
+    subject: own.subject.replaceAll('\n', ', '),
+    fingerprint: own.fingerprint256.replaceAll(':', '').toLowerCase(),
     validFrom: new Date(own.validFrom),
     validTo: new Date(own.validTo),
   };
