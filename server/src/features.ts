@@ -3,12 +3,21 @@ import { accountRoutes } from './accounts/routes';
 import type { App } from './platform/http/App';
 import { healthRoutes } from './platform/http/health';
 import type { Services } from './platform/services';
+import { savedSignatureRoutes } from './savedSignatures/routes';
+import { sealingRoutes } from './sealing/routes';
+import { templateRoutes } from './templates/routes';
 
 type Routes = (app: App, services: Services) => void | Promise<void>;
 type StartJobs = (services: Services) => Promise<void>;
 
 /** The JSON API. A route here is closed to all but those its `access` names. */
-export const apiRoutes: Routes[] = [accountRoutes, healthRoutes];
+export const apiRoutes: Routes[] = [
+  sealingRoutes,
+  savedSignatureRoutes,
+  templateRoutes,
+  accountRoutes,
+  healthRoutes,
+];
 
 /** Web pages and their files, which anyone may fetch. */
 export const pageRoutes: Routes[] = [];

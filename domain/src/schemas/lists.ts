@@ -79,3 +79,7 @@ export const recentRecipientSchema = z.object({
   phone: z.string().nullable(),
 });
 export type RecentRecipient = z.infer<typeof recentRecipientSchema>;
+
+export const recipientSearchSchema = z.object({
+  search: typedLine('A search', MAX_EMAIL_LENGTH).default(''),
+});

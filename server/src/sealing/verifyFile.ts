@@ -1,0 +1,49 @@
+import type { Verdict } from '@paraph/domain/schemas/signing';
+import { createHash } from 'node:crypto';
+
+import { LONGEST_MENTION, sealIdsIn } from '../pdf/seal/sealId';
+import type { Db } from '../platform/database/database';
+
+const MAX_SEAL_IDS = 100;
+
+/**
+ * Authentic is byte for byte what this server sealed. Altered is anything else
+ * that names one of its seals. The file streams past, and is never parsed or kept.
+ */
+export async function verifyFile(
+  db: Db,
+  file: AsyncIterable<Buffer>,
+): Promise<Verdict> {
+  const { sha256, sealIds } = await scan(file);
+  if (sealIds.length === 0) {
+    return { result: 'unknown' };
+  }
+  const seals = await db
+    .selectFrom('seals')
+    .select('sha256')
+    .where('id', 'in', sealIds)
+    .execute();
+
+  if (seals.some(seal => seal.sha256 === sha256)) {
+    return { result: 'authentic' };
+  }
+  return { result: seals.length > 0 ? 'altered' : 'unknown' };
+}
+
+async function scan(
+  file: AsyncIterable<Buffer>,
+): Promise<{ sha256: string; sealIds: string[] }> {
+  const hash = createHash('sha256');
+  let sealIds: string[] = [];
+  let window = Buffer.alloc(0);
+
+  for await (const chunk of file) {
+    hash.update(chunk);
+    window = Buffer.concat([window.subarray(-LONGEST_MENTION), chunk]);
+    // A seal is at the end of its file, so the last ones matter.
+    sealIds = [...new Set([...sealIds, ...sealIdsIn(window)])].slice(
+      -MAX_SEAL_IDS,
+    );
+  }
+  return { sha256: hash.digest('hex'), sealIds };
+}
