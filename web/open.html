@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Open Paraph</title>
+    <script type="module" src="/src/site/open.tsx"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript>Turn on JavaScript to use this page.</noscript>
+  </body>
+</html>

@@ -1,0 +1,14 @@
+import '@fontsource-variable/manrope/wght.css';
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import 'virtual:palette.css';
+
+import './styles/base.css';
+
+export function renderPage(page: ReactElement): void {
+  const root = document.getElementById('root');
+  if (!root) {
+    throw new Error('The page has no #root element.');
+  }
+  createRoot(root).render(page);
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import type { Action } from '../../hooks/useAction';
+import './footer.css';
+
+interface ConsentBarProps {
+  consent: Action;
+  onReadDisclosure: () => void;
+  onDecline: () => void;
+}
+
+export function ConsentBar({
+  consent,
+  onReadDisclosure,
+  onDecline,
+}: ConsentBarProps): ReactElement {
+  return (
+    <>
+      <Banner message={consent.error} />
+      <div className='decision'>
+        <p className='muted'>
+          To go on, agree to use electronic records and signatures, as the{' '}
+          <button type='button' className='link' onClick={onReadDisclosure}>
+            e-signature disclosure
+          </button>{' '}
+          sets out.
+        </p>
+        <div className='decision-buttons'>
+          <Button variant='secondary' onClick={onDecline}>
+            Decline
+          </Button>
+          <Button busy={consent.busy} onClick={() => consent.run()}>
+            Agree and start
+          </Button>
+        </div>
+      </div>
+    </>
+  );
+}

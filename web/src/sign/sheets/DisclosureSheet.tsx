@@ -1,0 +1,45 @@
+import { DISCLOSURE } from '@paraph/domain/rules/disclosure';
+import type { Person } from '@paraph/domain/schemas/common';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+
+interface DisclosureSheetProps {
+  sender: Person;
+  /** Left out once the person has agreed. */
+  onAgree?: () => void;
+  onClose: () => void;
+}
+
+export function DisclosureSheet({
+  sender,
+  onAgree,
+  onClose,
+}: DisclosureSheetProps): ReactElement {
+  return (
+    <Sheet
+      title='E-signature disclosure'
+      footer={onAgree && <Button onClick={onAgree}>Agree and start</Button>}
+      onClose={onClose}>
+      <div className='stack'>
+        {DISCLOSURE.text.split('\n\n').map(paragraph => {
+          const [heading, ...lines] = paragraph.split('\n');
+          return (
+            <section key={heading}>
+              <h3>{heading}</h3>
+              <p className='muted'>{lines.join(' ')}</p>
+            </section>
+          );
+        })}
+        <p className='muted'>
+          The sender is <bdi>{sender.name}</bdi>,{' '}
+          <a className='link' href={`mailto:${sender.email}`}>
+            {sender.email}
+          </a>
+          . This is version {DISCLOSURE.version}.
+        </p>
+      </div>
+    </Sheet>
+  );
+}

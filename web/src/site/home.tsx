@@ -1,0 +1,4 @@
+import { renderPage } from '../renderPage';
+import { HomePage } from './HomePage';
+
+renderPage(<HomePage />);

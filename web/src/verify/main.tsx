@@ -1,0 +1,4 @@
+import { renderPage } from '../renderPage';
+import { VerifyPage } from './VerifyPage';
+
+renderPage(<VerifyPage />);
