@@ -1,11 +1,16 @@
 import { startAccountJobs } from './accounts/jobs';
 import { accountRoutes } from './accounts/routes';
+import { apiKeyRoutes } from './apiKeys/routes';
 import type { App } from './platform/http/App';
 import { healthRoutes } from './platform/http/health';
 import type { Services } from './platform/services';
 import { savedSignatureRoutes } from './savedSignatures/routes';
 import { sealingRoutes } from './sealing/routes';
 import { templateRoutes } from './templates/routes';
+import { startTeamJobs } from './teams/jobs';
+import { teamRoutes } from './teams/routes';
+import { startWebhookJobs } from './webhooks/jobs';
+import { webhookRoutes } from './webhooks/routes';
 
 type Routes = (app: App, services: Services) => void | Promise<void>;
 type StartJobs = (services: Services) => Promise<void>;
@@ -16,10 +21,17 @@ export const apiRoutes: Routes[] = [
   savedSignatureRoutes,
   templateRoutes,
   accountRoutes,
+  teamRoutes,
+  apiKeyRoutes,
+  webhookRoutes,
   healthRoutes,
 ];
 
 /** Web pages and their files, which anyone may fetch. */
 export const pageRoutes: Routes[] = [];
 
-export const jobStarters: StartJobs[] = [startAccountJobs];
+export const jobStarters: StartJobs[] = [
+  startAccountJobs,
+  startTeamJobs,
+  startWebhookJobs,
+];

@@ -1,0 +1,5 @@
+import { defineQueue } from '../platform/jobs/queue';
+
+export const inviteMailQueue = defineQueue<{ inviteId: string }>(
+  'mail-team-invite',
+);
