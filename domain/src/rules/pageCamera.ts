@@ -170,8 +170,8 @@ export function lookAtPage(column: PageColumn, frame: PageFrame): Camera {
 
 /** The scale at which print can be read, if the box still fits the view. */
 export function readableScale(
-  { viewport }: PageColumn,
-  frame: PageFrame,
+  { viewport }: Pick<PageColumn, 'viewport'>,
+  frame: Pick<PageFrame, 'width' | 'height' | 'points'>,
   box: Box,
 ): number {
   const scale = Math.min(

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { centreOf } from '../fieldGeometry';
 import {
+  carryCamera,
   centreOn,
   keepInView,
   lookAtPage,
@@ -121,6 +122,20 @@ describe('the page camera', () => {
       current: 250,
       last: 251,
     });
+  });
+
+  it('stays on the same page when the phone is turned', () => {
+    const upright = letterPages(80);
+    const sideways = stackPages(
+      Array(80).fill(LETTER),
+      { width: 800, height: 300 },
+      0,
+    );
+    const camera = { ...AT_THE_TOP, y: -upright.frames[59].y };
+
+    const turned = carryCamera(camera, upright, sideways);
+
+    expect(pagesInView(sideways, turned).current).toBe(60);
   });
 
   it.each([

@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../components/Button';
+import { SEND_STEPS } from '../../../components/drafts/useSendFlow';
+import {
+  ProgressSegments,
+  type Steps,
+} from '../../../components/ProgressSegments';
+import type { Editor } from '../hooks/useEditor';
+import { TOOLS } from '../tools';
+import { PaletteTile } from './PaletteTile';
+import { SignerChips } from './SignerChips';
+
+export const EDITOR_STEP: Steps = { step: 3, total: SEND_STEPS };
+
+interface DockProps {
+  editor: Editor;
+  isSideways: boolean;
+  onNext: () => void;
+}
+
+/** All that the thumb needs: the palette, the signers and Next. */
+export function Dock({ editor, isSideways, onNext }: DockProps): ReactNode {
+  const { t } = useTranslation('drafts');
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <View
+      className={clsx(
+        'border-line bg-surface',
+        isSideways ? 'w-64 border-l' : 'border-t',
+      )}
+      style={{ paddingBottom: bottom }}>
+      <ScrollView
+        horizontal={!isSideways}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName={
+          isSideways
+            ? 'flex-row flex-wrap pl-2'
+            : 'grow justify-between px-3 pt-1.5'
+        }>
+        {TOOLS.map(tool => (
+          <PaletteTile
+            key={tool}
+            editor={editor}
+            tool={tool}
+            isSideways={isSideways}
+          />
+        ))}
+      </ScrollView>
+      <View className='gap-2.5 px-4 pb-3 pt-1.5'>
+        <ProgressSegments {...EDITOR_STEP} />
+        <View className='flex-row items-center gap-2'>
+          <SignerChips editor={editor} />
+          <Button label={t('next')} onPress={onNext} />
+        </View>
+      </View>
+    </View>
+  );
+}
