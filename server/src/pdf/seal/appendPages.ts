@@ -1,12 +1,13 @@
 import { type PDF, PdfName, PdfNumber } from '@libpdf/core';
 import type { Size } from '@paraph/domain/rules/ink';
 
+import { resolverOf } from '../objects';
 import type { Canvas } from './canvas';
 import { addStream, numberArray, operands } from './pdfObjects';
 
 /** libpdf's own `addPage` would write every page of the document again. */
 export function appendPages(pdf: PDF, pages: Canvas[], paper: Size): void {
-  const resolve = pdf.getObject.bind(pdf);
+  const resolve = resolverOf(pdf);
   const treeRef = pdf.getCatalog().getRef('Pages');
   const tree = pdf.getCatalog().getDict('Pages', resolve);
   const kids = tree?.getArray('Kids', resolve);

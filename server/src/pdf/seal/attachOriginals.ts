@@ -7,6 +7,7 @@ import {
   PdfString,
 } from '@libpdf/core';
 
+import { resolverOf } from '../objects';
 import { addStream } from './pdfObjects';
 
 /** An upload that already had a digital signature, exactly as it came. */
@@ -28,8 +29,7 @@ export function attachOriginals(pdf: PDF, originals: SignedOriginal[]): void {
 
   const catalog = pdf.getCatalog();
   const names =
-    catalog.getDict('Names', ref => pdf.getObject(ref))?.clone() ??
-    new PdfDict();
+    catalog.getDict('Names', resolverOf(pdf))?.clone() ?? new PdfDict();
   names.set('EmbeddedFiles', pdf.createDict({ Names: new PdfArray(entries) }));
   catalog.set('Names', names);
 }

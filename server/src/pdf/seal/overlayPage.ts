@@ -6,6 +6,8 @@ import {
   type PdfRef,
 } from '@libpdf/core';
 
+import { resolverOf } from '../objects';
+
 /**
  * Shows a drawing on top of a page of a working PDF. Cleaning has seen to it
  * that the page's own content ends in the graphics state that it began with.
@@ -24,8 +26,7 @@ export function overlayPage(pdf: PDF, page: PDFPage, drawing: PdfRef): void {
 function addToResources(pdf: PDF, page: PDFPage, drawing: PdfRef): string {
   const resources = page.getResources().clone();
   const drawings =
-    resources.getDict('XObject', ref => pdf.getObject(ref))?.clone() ??
-    new PdfDict();
+    resources.getDict('XObject', resolverOf(pdf))?.clone() ?? new PdfDict();
 
   // A file that Paraph sealed before may be sent for signing again.
   let name = 'ParaphFields';

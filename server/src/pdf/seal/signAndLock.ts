@@ -7,6 +7,7 @@ import {
   PdfString,
 } from '@libpdf/core';
 
+import { resolverOf } from '../objects';
 import { sealLabel } from './sealId';
 import { type SealKey, signerFor } from './sealKey';
 import { assertValidationData } from './validationData';
@@ -74,6 +75,6 @@ function addLockingField(pdf: PDF, name: string): void {
   );
 
   const firstPage = pdf.getPage(0)?.dict;
-  const links = firstPage?.getArray('Annots', ref => pdf.getObject(ref)) ?? [];
+  const links = firstPage?.getArray('Annots', resolverOf(pdf)) ?? [];
   firstPage?.set('Annots', new PdfArray([...links, field]));
 }

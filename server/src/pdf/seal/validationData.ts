@@ -2,6 +2,8 @@ import { type PDF, PdfStream, type SignWarning } from '@libpdf/core';
 import { X509Certificate } from 'node:crypto';
 import { Certificate, id_CRLDistributionPoints } from 'pkijs';
 
+import { dictsOf, resolverOf } from '../objects';
+
 const OCSP_SIGNING = '1.3.6.1.5.5.7.3.9';
 
 /**
@@ -46,14 +48,10 @@ function hasRevocationService(der: Buffer<ArrayBuffer>): boolean {
 
 /** One list of the PDF's Document Security Store. */
 function storedData(pdf: PDF, name: string): Buffer<ArrayBuffer>[] {
-  const resolve = pdf.getObject.bind(pdf);
-  const list = pdf
-    .getCatalog()
-    .getDict('DSS', resolve)
-    ?.getArray(name, resolve);
+  const resolve = resolverOf(pdf);
+  const store = pdf.getCatalog().getDict('DSS', resolve);
 
-  return [...(list ?? [])]
-    .map((_entry, index) => list?.at(index, resolve))
+  return dictsOf(store?.get(name), resolve)
     .filter(entry => entry instanceof PdfStream)
     .map(stream => Buffer.from(stream.getDecodedData()));
 }
