@@ -1,14 +1,22 @@
 import { startAccountJobs } from './accounts/jobs';
 import { accountRoutes } from './accounts/routes';
 import { apiKeyRoutes } from './apiKeys/routes';
+import { startDocumentJobs } from './documents/jobs';
+import { documentRoutes } from './documents/routes';
+import { listRoutes, pinnedFilterRoutes } from './lists/routes';
+import { startMailJobs } from './mails/jobs';
+import { notificationRoutes } from './notifications/routes';
 import type { App } from './platform/http/App';
 import { healthRoutes } from './platform/http/health';
 import type { Services } from './platform/services';
 import { savedSignatureRoutes } from './savedSignatures/routes';
+import { startSealingJobs } from './sealing/jobs';
 import { sealingRoutes } from './sealing/routes';
-import { templateRoutes } from './templates/routes';
+import { startSigningJobs } from './signing/jobs';
+import { signingRoutes } from './signing/routes';
 import { startTeamJobs } from './teams/jobs';
 import { teamRoutes } from './teams/routes';
+import { templateRoutes } from './templates/routes';
 import { startWebhookJobs } from './webhooks/jobs';
 import { webhookRoutes } from './webhooks/routes';
 
@@ -17,6 +25,11 @@ type StartJobs = (services: Services) => Promise<void>;
 
 /** The JSON API. A route here is closed to all but those its `access` names. */
 export const apiRoutes: Routes[] = [
+  listRoutes,
+  pinnedFilterRoutes,
+  documentRoutes,
+  signingRoutes,
+  notificationRoutes,
   sealingRoutes,
   savedSignatureRoutes,
   templateRoutes,
@@ -31,6 +44,10 @@ export const apiRoutes: Routes[] = [
 export const pageRoutes: Routes[] = [];
 
 export const jobStarters: StartJobs[] = [
+  startDocumentJobs,
+  startSigningJobs,
+  startMailJobs,
+  startSealingJobs,
   startAccountJobs,
   startTeamJobs,
   startWebhookJobs,
