@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import { emailSchema } from '../schemas/common';
+import type { Field } from '../schemas/documents';
 import type { RequestSettings } from '../schemas/drafts';
-import type { DraftField } from '../schemas/fields';
 import { phoneSchema, type Recipient } from '../schemas/recipients';
 import { describeField } from './fieldValues';
 
@@ -28,8 +28,10 @@ export interface DraftToSend extends Pick<
   /** Zero until the file is uploaded and ready. */
   pageCount: number;
   recipients: readonly RecipientToSend[];
-  fields: readonly DraftField[];
+  fields: readonly Field[];
 }
+
+type Placement = Pick<DraftToSend, 'pageCount' | 'recipients' | 'fields'>;
 
 interface ServerSetUp {
   sms: boolean;
@@ -44,13 +46,15 @@ function refusalBy(schema: z.ZodType, value: string): string | undefined {
   return schema.safeParse(value).error?.issues[0]?.message;
 }
 
-function hasSameEmail(a: RecipientToSend, b: RecipientToSend): boolean {
+type Addressed = Pick<Recipient, 'email'>;
+
+function hasSameEmail(a: Addressed, b: Addressed): boolean {
   return a.email.trim().toLowerCase() === b.email.trim().toLowerCase();
 }
 
 export function recipientErrors(
   recipient: RecipientToSend,
-  others: readonly RecipientToSend[],
+  others: readonly Addressed[],
   { sms }: ServerSetUp,
 ): RecipientErrors {
   const { name, email, phone, authType, hasAccessCode } = recipient;
@@ -105,7 +109,7 @@ function recipientProblems(
   });
 }
 
-function missingSignatures({ recipients, fields }: DraftToSend): SendProblem[] {
+function missingSignatures({ recipients, fields }: Placement): SendProblem[] {
   const withSignature = new Set(
     fields
       .filter(field => field.type === 'signature' && field.required)
@@ -123,7 +127,7 @@ function missingSignatures({ recipients, fields }: DraftToSend): SendProblem[] {
 }
 
 /** The rest of a sentence that starts with the field's description. */
-function fieldFault(field: DraftField, draft: DraftToSend): string | null {
+function fieldFault(field: Field, draft: Placement): string | null {
   if (draft.pageCount > 0 && field.page > draft.pageCount) {
     return 'is past the last page of the document. Delete it.';
   }
@@ -131,7 +135,8 @@ function fieldFault(field: DraftField, draft: DraftToSend): string | null {
     if (field.type !== 'text') {
       return 'needs a recipient.';
     }
-    return field.value?.trim() ? null : 'is empty. Fill it in, or delete it.';
+    const isFilled = typeof field.value === 'string' && field.value.trim();
+    return isFilled ? null : 'is empty. Fill it in, or delete it.';
   }
   const recipient = draft.recipients.find(({ id }) => id === field.recipientId);
   if (!recipient) {
@@ -146,7 +151,7 @@ function fieldFault(field: DraftField, draft: DraftToSend): string | null {
   return null;
 }
 
-function fieldProblems(draft: DraftToSend): SendProblem[] {
+function fieldProblems(draft: Placement): SendProblem[] {
   return draft.fields.flatMap(field => {
     const fault = fieldFault(field, draft);
     return fault
@@ -157,6 +162,11 @@ function fieldProblems(draft: DraftToSend): SendProblem[] {
         }
       : [];
   });
+}
+
+/** The problems that are fixed in the field editor. */
+export function placementProblems(draft: Placement): SendProblem[] {
+  return [...missingSignatures(draft), ...fieldProblems(draft)];
 }
 
 function settingProblems(draft: DraftToSend): SendProblem[] {
@@ -184,8 +194,7 @@ export function sendProblems(
   return [
     ...(draft.pageCount === 0 ? [NO_FILE] : []),
     ...recipientProblems(draft, setUp),
-    ...missingSignatures(draft),
-    ...fieldProblems(draft),
+    ...placementProblems(draft),
     ...settingProblems(draft),
   ];
 }

@@ -45,3 +45,8 @@ export function isExpiringSoon(document: Progress, now: Date): boolean {
     phaseOf(document, soon) === 'expired'
   );
 }
+
+/** The request ended without a sealed document. */
+export function hasFallenThrough(phase: Phase): boolean {
+  return phase === 'declined' || phase === 'revoked' || phase === 'expired';
+}

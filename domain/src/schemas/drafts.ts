@@ -36,6 +36,10 @@ export type RequestSettings = z.infer<typeof requestSettingsSchema>;
 
 export const TOO_MANY_RECIPIENTS = `A document can have at most ${MAX_RECIPIENTS} recipients.`;
 
+function haveDistinctIds(items: { id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
 export const draftSchema = requestSettingsSchema.extend({
   /** Null while the file of a draft made offline has yet to be uploaded. */
   fileId: idSchema.nullable(),
@@ -47,8 +51,12 @@ export const draftSchema = requestSettingsSchema.extend({
   deviceId: idSchema.optional(),
   recipients: z
     .array(draftRecipientSchema)
-    .max(MAX_RECIPIENTS, TOO_MANY_RECIPIENTS),
-  fields: z.array(draftFieldSchema).max(MAX_FIELDS, TOO_MANY_FIELDS),
+    .max(MAX_RECIPIENTS, TOO_MANY_RECIPIENTS)
+    .refine(haveDistinctIds, 'Two recipients have the same id.'),
+  fields: z
+    .array(draftFieldSchema)
+    .max(MAX_FIELDS, TOO_MANY_FIELDS)
+    .refine(haveDistinctIds, 'Two fields have the same id.'),
 });
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftInput = z.input<typeof draftSchema>;

@@ -1,3 +1,4 @@
+import type { Parties } from '@paraph/domain/rules/parties';
 import { isInvited } from '@paraph/domain/rules/signingOrder';
 import { isExpiringSoon, phaseOf } from '@paraph/domain/rules/status';
 import type { User } from '@paraph/domain/schemas/accounts';
@@ -20,12 +21,46 @@ export interface StoredDocument {
   recipients: RecipientRow[];
 }
 
-export function senderOf(document: DocumentRow): Person {
+// A list selects only these columns.
+export type SummaryDocumentRow = Pick<
+  DocumentRow,
+  | 'id'
+  | 'ownerId'
+  | 'teamId'
+  | 'senderName'
+  | 'senderEmail'
+  | 'title'
+  | 'status'
+  | 'finalising'
+  | 'sealFailing'
+  | 'enforceOrder'
+  | 'pageCount'
+  | 'createdAt'
+  | 'updatedAt'
+  | 'sentAt'
+  | 'expiresAt'
+  | 'completedAt'
+>;
+export type SummaryRecipientRow = Pick<
+  RecipientRow,
+  Exclude<keyof Recipient, 'hasAccessCode'> | 'accessCodeHash'
+>;
+
+interface SummaryRows {
+  document: SummaryDocumentRow;
+  recipients: SummaryRecipientRow[];
+}
+
+export function senderOf(document: SummaryDocumentRow): Person {
   return { name: document.senderName, email: document.senderEmail };
 }
 
+export function partiesOf(stored: StoredDocument): Parties<RecipientRow> {
+  return { sender: senderOf(stored.document), recipients: stored.recipients };
+}
+
 export function viewerOf(
-  { document, recipients }: StoredDocument,
+  { document, recipients }: SummaryRows,
   user: Pick<User, 'id' | 'email' | 'emailConfirmed' | 'teamId' | 'role'>,
 ): Viewer {
   const own = recipients.find(
@@ -46,7 +81,7 @@ export function isOnSendersSide(viewer: Viewer): boolean {
   return viewer.isOwner || viewer.isTeamAdmin;
 }
 
-function toRecipient(row: RecipientRow, viewer: Viewer): Recipient {
+function toRecipient(row: SummaryRecipientRow, viewer: Viewer): Recipient {
   const seesAll = isOnSendersSide(viewer) || row.id === viewer.recipientId;
   return {
     id: row.id,
@@ -66,7 +101,7 @@ function toRecipient(row: RecipientRow, viewer: Viewer): Recipient {
 }
 
 function attentionFor(
-  { document, recipients }: StoredDocument,
+  { document, recipients }: SummaryRows,
   viewer: Viewer,
   now: Date,
 ): Attention[] {
@@ -84,7 +119,7 @@ function attentionFor(
 }
 
 export function toSummary(
-  stored: StoredDocument,
+  stored: SummaryRows,
   viewer: Viewer,
   now: Date,
 ): DocumentSummary {

@@ -50,7 +50,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       device_id text not null,
       fingerprint text not null,
       edited_at timestamptz not null,
-      saved_version timestamptz,
+      won boolean not null,
+      replied_version timestamptz not null,
       conflict_copy_id uuid,
       primary key (document_id, device_id)
     );

@@ -61,8 +61,9 @@ export interface DraftSaveRow {
   fingerprint: string;
   /** The time that the device gave, which may be ahead of the server's. */
   editedAt: Date;
-  /** The `updatedAt` that this save gave the draft, or null if it lost. */
-  savedVersion: Date | null;
+  won: boolean;
+  /** The draft's `updatedAt` in the reply. */
+  repliedVersion: Date;
   conflictCopyId: string | null;
 }
 
@@ -128,7 +129,7 @@ export interface SigningCodeRow {
   requestedAt: Date;
   /** Counted for the UTC day of `requestedAt`. */
   requestsToday: number;
-  /** Null until the job has made the code, and again once it is spent. */
+  /** Null until the job that sends the code has made it. */
   codeHash: string | null;
   expiresAt: Date;
   attempts: number;

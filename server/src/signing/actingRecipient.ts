@@ -1,0 +1,20 @@
+import { hasFallenThrough, phaseOf } from '@paraph/domain/rules/status';
+
+import { claimedRecipient } from '../documents/access';
+import type { DocumentSnapshot } from '../documents/loadDocument';
+import { PHASE_MESSAGES, wrongStatus } from '../documents/refusals';
+import type { SigningCaller } from '../platform/auth/caller';
+import type { RecipientRow } from '../platform/database/tables/documents';
+
+/** The session's recipient, unless the request has ended under their hands. */
+export function actingRecipient(
+  snapshot: DocumentSnapshot,
+  caller: SigningCaller,
+): RecipientRow {
+  const recipient = claimedRecipient(snapshot, caller.session);
+  const phase = phaseOf(snapshot.document, snapshot.now);
+  if (hasFallenThrough(phase)) {
+    throw wrongStatus(PHASE_MESSAGES[phase]);
+  }
+  return recipient;
+}
