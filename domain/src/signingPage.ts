@@ -18,3 +18,7 @@ export interface LiveLink {
 }
 
 export type SigningPageData = LiveLink | { deadLink: ErrorReply };
+
+export function firstImagePath(token: string): string {
+  return `/sign/${encodeURIComponent(token)}/pages/1/image?width=${FIRST_IMAGE_WIDTH}`;
+}

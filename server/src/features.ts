@@ -3,9 +3,12 @@ import { accountRoutes } from './accounts/routes';
 import { apiKeyRoutes } from './apiKeys/routes';
 import { startDocumentJobs } from './documents/jobs';
 import { documentRoutes } from './documents/routes';
+import { startFileJobs } from './files/jobs';
+import { fileRoutes } from './files/routes';
 import { listRoutes, pinnedFilterRoutes } from './lists/routes';
 import { startMailJobs } from './mails/jobs';
 import { notificationRoutes } from './notifications/routes';
+import { filePageRoutes } from './pages/routes';
 import type { App } from './platform/http/App';
 import { healthRoutes } from './platform/http/health';
 import type { Services } from './platform/services';
@@ -19,12 +22,15 @@ import { teamRoutes } from './teams/routes';
 import { templateRoutes } from './templates/routes';
 import { startWebhookJobs } from './webhooks/jobs';
 import { webhookRoutes } from './webhooks/routes';
+import { webPageRoutes } from './webPages/routes';
 
 type Routes = (app: App, services: Services) => void | Promise<void>;
 type StartJobs = (services: Services) => Promise<void>;
 
 /** The JSON API. A route here is closed to all but those its `access` names. */
 export const apiRoutes: Routes[] = [
+  fileRoutes,
+  filePageRoutes,
   listRoutes,
   pinnedFilterRoutes,
   documentRoutes,
@@ -41,9 +47,10 @@ export const apiRoutes: Routes[] = [
 ];
 
 /** Web pages and their files, which anyone may fetch. */
-export const pageRoutes: Routes[] = [];
+export const pageRoutes: Routes[] = [webPageRoutes];
 
 export const jobStarters: StartJobs[] = [
+  startFileJobs,
   startDocumentJobs,
   startSigningJobs,
   startMailJobs,

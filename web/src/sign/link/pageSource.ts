@@ -1,5 +1,5 @@
 import type { PageText } from '@paraph/domain/schemas/files';
-import { FIRST_IMAGE_WIDTH } from '@paraph/domain/signingPage';
+import { firstImagePath } from '@paraph/domain/signingPage';
 
 import { readJson, request } from '../../api/request';
 import type { SigningLink } from './SigningLink';
@@ -14,18 +14,15 @@ export interface PageSource {
 /** Where no code guards a document, its link alone shows the pages. */
 export function pageSourceOf(link: SigningLink): PageSource {
   const isOpen = link.state.invitation.authType === 'none';
-  const byLink = (path: string): string => `/sign/${link.token}${path}`;
-  const imagePath = (page: number, width: number): string =>
-    `/pages/${page}/image?width=${width}`;
   const get = (path: string, signal: AbortSignal): Promise<Response> =>
     isOpen
-      ? request(byLink(path), { signal })
+      ? request(`/sign/${link.token}${path}`, { signal })
       : link.requestDocument(path, { signal });
 
   return {
-    firstImageUrl: isOpen ? byLink(imagePath(1, FIRST_IMAGE_WIDTH)) : null,
+    firstImageUrl: isOpen ? firstImagePath(link.token) : null,
     async image(page, width, signal) {
-      const response = await get(imagePath(page, width), signal);
+      const response = await get(`/pages/${page}/image?width=${width}`, signal);
       return response.blob();
     },
     async text(page, signal) {
