@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -82,7 +83,9 @@ export function ReorderList<Item extends { id: string; name: string }>({
         }
       }}
       ListHeaderComponent={
-        <View className='gap-3 px-4 pb-3 pt-4'>{header}</View>
+        <View className={clsx('gap-3 px-4 pt-4', !!header && 'pb-3')}>
+          {header}
+        </View>
       }
       ListFooterComponent={<View className='gap-3 px-4 pb-4'>{footer}</View>}
       renderItem={({ item, drag }) => (

@@ -1,7 +1,6 @@
 import type { UploadedFile } from '@paraph/domain/schemas/files';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { stampAfter } from './editTimes';
 import { isWaitingForFile, syncStateOf } from './syncState';
 import type {
   DraftPatch,
@@ -37,11 +36,23 @@ function onDraft<Payload = unknown>(
 }
 
 function markEdited(draft: LocalDraft, now: number): void {
-  draft.updatedAt = stampAfter(draft.updatedAt, now);
+  // An edit is later than the version before it, even on a slow clock.
+  const editedAt = Math.max(now, Date.parse(draft.updatedAt) + 1);
+  draft.updatedAt = new Date(editedAt).toISOString();
   draft.hasUnsavedEdits = true;
   if (draft.problem?.kind === 'refused') {
     draft.problem = null;
   }
+}
+
+function replaceSources(draft: LocalDraft, sources: DraftSource[]): void {
+  // Uploads go on while a picker is open, so a known source keeps its state.
+  draft.sources = sources.map(
+    source => draft.sources.find(({ id }) => id === source.id) ?? source,
+  );
+  draft.fileId = null;
+  draft.pages = [];
+  draft.mergeError = null;
 }
 
 function adopt(draft: LocalDraft, version: ServerVersion): void {
@@ -82,12 +93,10 @@ const draftsSlice = createSlice({
     },
 
     draftEdited: onDraft<{ patch: DraftPatch; now: number }>(
-      (draft, { patch, now }) => {
-        Object.assign(draft, patch);
-        if (patch.sources) {
-          draft.fileId = null;
-          draft.pages = [];
-          draft.mergeError = null;
+      (draft, { patch: { sources, ...content }, now }) => {
+        Object.assign(draft, content);
+        if (sources) {
+          replaceSources(draft, sources);
         }
         markEdited(draft, now);
       },

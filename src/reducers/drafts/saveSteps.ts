@@ -1,5 +1,5 @@
 import type { SavedDraft } from '@paraph/domain/schemas/documents';
-import type { DraftInput } from '@paraph/domain/schemas/drafts';
+import { type DraftInput, draftSchema } from '@paraph/domain/schemas/drafts';
 import type {
   Template,
   TemplateContent,
@@ -9,7 +9,6 @@ import { api } from '../api';
 import type { AppThunk } from '../types';
 import { dropSavedCodes, readCodes, type WaitingCodes } from './accessCodes';
 import { draftActions } from './draftsSlice';
-import { isLater } from './editTimes';
 import { refusalIn } from './refusals';
 import type { DraftProblem, LocalDraft } from './types';
 import { fromDocument, settingsOf, urlOf } from './wireFormats';
@@ -60,6 +59,20 @@ function toDraftInput(draft: LocalDraft, codes: WaitingCodes): DraftInput {
   };
 }
 
+const contentSchema = draftSchema.omit({
+  updatedAt: true,
+  baseUpdatedAt: true,
+});
+
+/** The server restamps an edit from a wrong clock, so the time cannot always tell. */
+function echoes(saved: SavedDraft, sent: LocalDraft): boolean {
+  return (
+    saved.updatedAt === sent.updatedAt ||
+    JSON.stringify(contentSchema.parse(saved)) ===
+      JSON.stringify(contentSchema.parse(sent))
+  );
+}
+
 export function saveDocument(draft: LocalDraft): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     const sent = { draftId: draft.id, sentUpdatedAt: draft.updatedAt };
@@ -74,7 +87,7 @@ export function saveDocument(draft: LocalDraft): AppThunk<Promise<void>> {
         data: { ...toDraftInput(draft, codes), deviceId },
       });
       const { conflictCopyId, updatedAt } = saved;
-      if (conflictCopyId !== null || isLater(updatedAt, draft.updatedAt)) {
+      if (conflictCopyId !== null || !echoes(saved, draft)) {
         const winner = fromDocument(saved);
         dispatch(
           draftActions.saveContested({ ...sent, winner, conflictCopyId }),
@@ -123,7 +136,9 @@ export function deleteOnServer(draft: LocalDraft): AppThunk<Promise<void>> {
     await http
       .request({ url: urlOf(draft), method: 'DELETE' })
       .catch(refusalIn);
-    dispatch(draftActions.draftForgotten({ draftId: draft.id }));
+    // The lists hide its row only for as long as the deletion is known here.
     dispatch(refreshLists(draft));
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    dispatch(draftActions.draftForgotten({ draftId: draft.id }));
   };
 }

@@ -1,3 +1,4 @@
+import { inSigningOrder } from '@paraph/domain/rules/signingOrder';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { RequestSettings } from '@paraph/domain/schemas/drafts';
 import type {
@@ -82,7 +83,7 @@ export function fromDocument(document: DocumentDetail): ServerVersion {
     pages: document.pages,
     templateId: document.templateId,
     updatedAt: document.updatedAt,
-    recipients: document.recipients.map(
+    recipients: inSigningOrder(document.recipients).map(
       ({ state, declineReason, completedAt, problem, ...recipient }) =>
         recipient,
     ),
@@ -103,7 +104,7 @@ export function fromTemplate(template: Template): ServerVersion {
     pages: template.pages,
     templateId: null,
     updatedAt: template.updatedAt,
-    recipients,
+    recipients: inSigningOrder(recipients),
     fields: template.fields.map(({ roleIndex, ...field }) => ({
       ...field,
       recipientId:
