@@ -2,44 +2,117 @@ import { init } from '@embedpdf/pdfium';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
-import { PdfRefusal } from './refusal';
+import { damaged, PdfRefusal } from './refusal';
 
 const PASSWORD_ERROR = 4;
 const SECURITY_HANDLER_ERROR = 5;
+const WORD_BYTES = 4;
 
 const wasmPath = createRequire(import.meta.url).resolve(
   '@embedpdf/pdfium/pdfium.wasm',
 );
 
 /** PDFium's C interface. Handles and pointers are plain numbers. */
-export const pdfium = await init({ wasmBinary: await readFile(wasmPath) });
+export const pdfium = await init({
+  wasmBinary: (await readFile(wasmPath)).buffer,
+});
 pdfium.PDFiumExt_Init();
+
+/** The WebAssembly module under PDFium, with its memory. */
+export const wasm = pdfium.pdfium;
 
 /** Lends PDFium memory for as long as `use` runs. */
 export function withMemory<T>(size: number, use: (pointer: number) => T): T {
-  const pointer = pdfium.pdfium.wasmExports.malloc(size);
+  const pointer = wasm.wasmExports.malloc(size);
   try {
     return use(pointer);
   } finally {
-    pdfium.pdfium.wasmExports.free(pointer);
+    wasm.wasmExports.free(pointer);
   }
 }
+
+/** A C struct of integers and pointers. Whoever makes one frees it. */
+export function makeStruct(members: number[]): number {
+  const pointer = wasm.wasmExports.malloc(members.length * WORD_BYTES);
+  wasm.HEAPU32.set(members, pointer / WORD_BYTES);
+  return pointer;
+}
+
+/** Reads the floats that a PDFium function writes through a pointer. */
+export function readFloats(
+  count: number,
+  write: (pointer: number) => unknown,
+): number[] {
+  return withMemory(count * WORD_BYTES, pointer => {
+    const start = pointer / WORD_BYTES;
+    wasm.HEAPF32.fill(0, start, start + count);
+    write(pointer);
+    return Array.from(wasm.HEAPF32.subarray(start, start + count));
+  });
+}
+
+// PDFium reads only the parts of a file that it needs. A whole copy in its
+// memory would stay with us, because WebAssembly memory never shrinks.
+const openFiles: Uint8Array[] = [];
+const readBlock = wasm.addFunction(
+  (file: number, position: number, into: number, size: number) => {
+    const block = openFiles[file]?.subarray(position, position + size) ?? [];
+    wasm.HEAPU8.set(block, into);
+    return block.length;
+  },
+  'iiiii',
+);
 
 export function withDocument<T>(
   pdf: Uint8Array,
   use: (document: number) => T,
 ): T {
-  return withMemory(pdf.length, pointer => {
-    pdfium.pdfium.HEAPU8.set(pdf, pointer);
-    const document = pdfium.FPDF_LoadMemDocument(pointer, pdf.length, '');
+  const fileAccess = makeStruct([pdf.length, readBlock, openFiles.length]);
+  openFiles.push(pdf);
+  const document = pdfium.FPDF_LoadCustomDocument(fileAccess, '');
+  try {
     if (!document) {
       throw refusalFor(pdfium.FPDF_GetLastError());
     }
-    try {
-      return use(document);
-    } finally {
-      pdfium.FPDF_CloseDocument(document);
-    }
+    return use(document);
+  } finally {
+    pdfium.FPDF_CloseDocument(document);
+    openFiles.pop();
+    wasm.wasmExports.free(fileAccess);
+  }
+}
+
+/** Pages count from 1. */
+export function withPage<T>(
+  document: number,
+  pageNumber: number,
+  use: (page: number) => T,
+): T {
+  const page = pdfium.FPDF_LoadPage(document, pageNumber - 1);
+  if (!page) {
+    throw damaged('PDF');
+  }
+  try {
+    return use(page);
+  } finally {
+    pdfium.FPDF_ClosePage(page);
+  }
+}
+
+export function withText<T>(page: number, use: (textPage: number) => T): T {
+  const textPage = pdfium.FPDFText_LoadPage(page);
+  try {
+    return use(textPage);
+  } finally {
+    pdfium.FPDFText_ClosePage(textPage);
+  }
+}
+
+export function textOf(textPage: number): string {
+  const count = pdfium.FPDFText_CountChars(textPage);
+  return withMemory(2 * (count + 1), pointer => {
+    const written = pdfium.FPDFText_GetText(textPage, 0, count, pointer);
+    return written > 0 ? wasm.UTF16ToString(pointer) : '';
   });
 }
 
@@ -51,8 +124,5 @@ function refusalFor(error: number): PdfRefusal {
         'This PDF needs a password. Save a copy without one and upload that.',
     });
   }
-  return new PdfRefusal({
-    code: 'file_damaged',
-    message: 'This PDF is damaged and cannot be opened.',
-  });
+  return damaged('PDF');
 }

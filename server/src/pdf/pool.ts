@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+// sharp asks for this, so that a thread that ends does not unload its libraries.
+import 'sharp';
 
 import {
   movableBuffers,
@@ -9,7 +11,7 @@ import {
   type TaskOutcome,
   type TaskResult,
 } from './messages';
-import { PdfRefusal } from './refusal';
+import { PdfRefusal, tookTooLong } from './refusal';
 
 // Two at least, so that a hung task holds up no other. Three at most, because
 // each thread has its own copy of the PDF libraries.
@@ -71,11 +73,4 @@ export function createPdfPool(): PdfPool {
       whenThreadIsFree(() => runNow(name, input, options)),
     close: () => threads.destroy(),
   };
-}
-
-function tookTooLong(): PdfRefusal {
-  return new PdfRefusal({
-    code: 'file_too_slow',
-    message: 'This file took too long to process.',
-  });
 }

@@ -1,6 +1,20 @@
+import { cleanPdf } from './clean/cleanPdf';
+import { imagesToPdf } from './images/imagesToPdf';
+import { mergePdfs } from './merge/mergePdfs';
+import { prepareOfficeFile } from './office/prepareOfficeFile';
+import { extractPage } from './pages/extractPage';
+import { readPageText } from './pages/readPageText';
+import { renderPage } from './pages/renderPage';
 import { sealTasks } from './seal/tasks';
 
 /** What `services.pdf.run` can do. Each takes one cloneable input. */
 export const tasks = {
+  cleanPdf,
+  imagesToPdf,
+  prepareOfficeFile,
+  mergePdfs,
+  renderPage,
+  extractPage,
+  readPageText,
   ...sealTasks,
 };

@@ -1,4 +1,5 @@
 import { move, transferableSymbol, valueSymbol } from 'piscina';
+import sharp from 'sharp';
 
 import {
   movableBuffers,
@@ -8,6 +9,9 @@ import {
 } from './messages';
 import { PdfRefusal } from './refusal';
 import { tasks } from './tasks';
+
+// No image is read twice, so sharp's cache would only hold on to memory.
+sharp.cache(false);
 
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;

@@ -1,5 +1,8 @@
+import type { PDF } from '@libpdf/core';
 import type { Box } from '@paraph/domain/schemas/fields';
 import type { PageSize } from '@paraph/domain/schemas/files';
+
+import { displayedSize, frameOf } from '../pageFrame';
 
 /** Where the upload's own form still wanted an answer. */
 export interface EmptyFormField extends Box {
@@ -19,4 +22,8 @@ export interface WorkingPdf {
   /** Only an uploaded PDF can have had either. */
   wasSigned?: boolean;
   hadAttachments?: boolean;
+}
+
+export function pageSizesOf(pdf: PDF): PageSize[] {
+  return pdf.getPages().map(page => displayedSize(frameOf(pdf, page)));
 }

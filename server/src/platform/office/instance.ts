@@ -1,3 +1,4 @@
+import { MAX_PAGES } from '@paraph/domain/limits';
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -17,6 +18,17 @@ const POLL_MS = 25;
 // or our end of its stdin closes. The system closes it even if the server is
 // killed outright, so no LibreOffice outlives the server.
 const TETHER = '("$@"; kill -s KILL 0) & read -r _; kill -s KILL 0';
+
+const FILTERS = {
+  docx: { from: 'MS Word 2007 XML', to: 'writer_pdf_Export' },
+  xlsx: { from: 'Calc MS Excel 2007 XML', to: 'calc_pdf_Export' },
+};
+
+const PDF_OPTIONS = JSON.stringify({
+  // One page past the limit is enough to refuse the file.
+  PageRange: { type: 'string', value: `1-${MAX_PAGES + 1}` },
+  UseTaggedPDF: { type: 'boolean', value: 'true' },
+});
 
 /** One running LibreOffice, with a profile and a scratch folder of its own. */
 export class OfficeInstance {
@@ -58,7 +70,15 @@ export class OfficeInstance {
     try {
       const input = join(job, `document.${format}`);
       await writeFile(input, bytes);
-      await this.run(['--convert-to', 'pdf', '--outdir', job, input]);
+      const { from, to } = FILTERS[format];
+      await this.run([
+        `--infilter=${from}`,
+        '--convert-to',
+        `pdf:${to}:${PDF_OPTIONS}`,
+        '--outdir',
+        job,
+        input,
+      ]);
       return await readFile(join(job, 'document.pdf'));
     } finally {
       await rm(job, { recursive: true, force: true });

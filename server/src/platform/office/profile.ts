@@ -11,6 +11,13 @@ const SETTINGS: [path: string, name: string, value: string][] = [
   ['Calc/Content/Update', 'Link', '1'],
 ];
 
+// Its SVG reader loads local files whatever those settings say. Word and Excel
+// store a PNG beside every SVG, and that is shown instead.
+const NO_SVG =
+  '<item oor:path="/org.openoffice.TypeDetection.GraphicFilter/Filters">' +
+  '<node oor:name="svg_Import" oor:op="remove"/>' +
+  '</item>';
+
 export async function writeProfile(folder: string): Promise<void> {
   const items = SETTINGS.map(
     ([path, name, value]) =>
@@ -25,6 +32,7 @@ export async function writeProfile(folder: string): Promise<void> {
       '<?xml version="1.0" encoding="UTF-8"?>',
       '<oor:items xmlns:oor="http://openoffice.org/2001/registry">',
       ...items,
+      NO_SVG,
       '</oor:items>',
     ].join('\n'),
   );

@@ -7,7 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       owner_id uuid references users on delete set null,
       name text not null,
       kind text not null
-        check (kind in ('pdf', 'docx', 'xlsx', 'images', 'merged')),
+        check (kind in ('pdf', 'office', 'images', 'merged')),
       status text not null check (status in ('processing', 'ready', 'failed')),
       error text,
       uploads jsonb not null,
@@ -23,5 +23,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ((status = 'ready') = (working_key is not null))
     );
     create index on files (owner_id);
+    create index on files using gin (part_ids);
   `.execute(db);
 }

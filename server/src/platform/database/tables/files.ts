@@ -1,9 +1,9 @@
 import type { PageSize, Suggestion } from '@paraph/domain/schemas/files';
-import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable, Updateable } from 'kysely';
 
 import type { EmptyFormField } from '../../../pdf/clean/workingPdf';
 
-export type UploadKind = 'pdf' | 'docx' | 'xlsx' | 'images';
+export type UploadKind = 'pdf' | 'office' | 'images';
 
 /** One file exactly as a person sent it. */
 export interface Upload {
@@ -45,6 +45,7 @@ interface FileTable {
 }
 
 export type FileRow = Selectable<FileTable>;
+export type FileUpdate = Updateable<FileTable>;
 
 export interface FileTables {
   files: FileTable;

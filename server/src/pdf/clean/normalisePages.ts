@@ -1,0 +1,59 @@
+import {
+  type PDF,
+  PdfArray,
+  PdfDict,
+  PdfNumber,
+  type PdfRef,
+  type Rectangle,
+} from '@libpdf/core';
+
+import { inherited, refTo, resolverOf } from '../objects';
+import { contentStreamsOf, unpackContent } from '../pageContent';
+import { numberArray } from '../seal/pdfObjects';
+import { stateDepth } from './stateDepth';
+
+/**
+ * Makes each page stand alone, and end in the graphics state that it began in,
+ * so that whatever is drawn on it later needs only to be appended.
+ */
+export function normalisePages(pdf: PDF): void {
+  const resolve = resolverOf(pdf);
+  const shared = new Map<string, PdfRef>();
+
+  function sharedStream(operators: string): PdfRef {
+    const ref =
+      shared.get(operators) ?? pdf.createStream({}, Buffer.from(operators));
+    shared.set(operators, ref);
+    return ref;
+  }
+
+  for (const page of pdf.getPages()) {
+    const { dict } = page;
+    const resources = inherited(dict, 'Resources', resolve);
+    if (!dict.getDict('Resources', resolve)) {
+      dict.set(
+        'Resources',
+        resources instanceof PdfDict ? refTo(pdf, resources) : new PdfDict(),
+      );
+    }
+    dict.set('MediaBox', corners(page.getMediaBox()));
+    dict.set('CropBox', corners(page.getCropBox()));
+    dict.set('Rotate', PdfNumber.of(page.rotation));
+
+    const streams = contentStreamsOf(dict, resolve);
+    const { lowest, last } = stateDepth(unpackContent(streams));
+    const saves = 1 - lowest;
+    dict.set(
+      'Contents',
+      new PdfArray([
+        sharedStream('q\n'.repeat(saves)),
+        ...streams.map(stream => refTo(pdf, stream)),
+        sharedStream(`\n${'Q\n'.repeat(saves + last)}`),
+      ]),
+    );
+  }
+}
+
+function corners({ x, y, width, height }: Rectangle): PdfArray {
+  return numberArray([x, y, x + width, y + height]);
+}

@@ -1,0 +1,59 @@
+import sharp, { type Metadata, type Sharp } from 'sharp';
+
+import { PdfRefusal } from '../refusal';
+
+const MAX_MEGAPIXELS = 120;
+// The others are read a strip at a time, but HEIC is unpacked whole.
+const MAX_HEIC_MEGAPIXELS = 52;
+
+export interface OpenImage {
+  pageCount: number;
+  /** It came from a format that has already lost detail. */
+  isLossy: boolean;
+  /** Upright. Pages count from 0. */
+  readPage(index: number): Promise<Sharp>;
+}
+
+export async function openImage(bytes: Uint8Array): Promise<OpenImage> {
+  const { format, compression, pages = 1 } = await open(bytes, 0).metadata();
+  const isHeic = format === 'heif' && compression === 'hevc';
+
+  return {
+    // The further frames of other formats are an animation or a depth map.
+    pageCount: format === 'tiff' ? pages : 1,
+    isLossy: ['jpeg', 'heif', 'webp'].includes(format),
+    async readPage(index) {
+      const image = open(bytes, index);
+      const limit = isHeic ? MAX_HEIC_MEGAPIXELS : MAX_MEGAPIXELS;
+      assertPixelLimit(await image.metadata(), limit);
+      return isHeic ? decodeHeic(bytes) : image;
+    },
+  };
+}
+
+function open(bytes: Uint8Array, page: number): Sharp {
+  return sharp(bytes, {
+    page,
+    autoOrient: true,
+    // Many cameras and scanners write files that raise a warning.
+    failOn: 'error',
+    // We check this ourselves, to say what the limit is.
+    limitInputPixels: false,
+  });
+}
+
+/** sharp's own builds read a HEIC's header, but not its pixels. */
+async function decodeHeic(buffer: Uint8Array): Promise<Sharp> {
+  const { default: decode } = await import('heic-decode');
+  const { data, width, height } = await decode({ buffer });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+function assertPixelLimit({ width, height }: Metadata, limit: number): void {
+  if (width * height > limit * 1_000_000) {
+    throw new PdfRefusal({
+      code: 'unpacks_too_large',
+      message: `This image has more than ${limit} megapixels. Upload a smaller copy.`,
+    });
+  }
+}
