@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 /** Without it the list takes every pan, the swipe to go back included. */
-const DRAG_ACTIVATION_DISTANCE = 8;
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 // The library takes styles, not class names.
 const styles = StyleSheet.create({ fill: { flex: 1 } });

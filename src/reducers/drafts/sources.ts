@@ -9,8 +9,12 @@ export const MAX_FILE_MEGABYTES = MAX_FILE_BYTES / 1024 / 1024;
 
 /** Spares the user an upload that the server is sure to refuse. */
 export function sizeRefusal(parts: PickedPart[]): string | null {
-  return parts.some(part => part.size > MAX_FILE_BYTES)
-    ? i18n.t('drafts:fileTooLarge', { megabytes: MAX_FILE_MEGABYTES })
+  const bytes = parts.reduce((sum, part) => sum + part.size, 0);
+  return bytes > MAX_FILE_BYTES
+    ? i18n.t('drafts:tooLarge', {
+        count: parts.length,
+        megabytes: MAX_FILE_MEGABYTES,
+      })
     : null;
 }
 
