@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { type Tone, TONES } from '../styles/tones';
@@ -22,6 +24,7 @@ interface BannerProps {
   title: string;
   body?: string;
   action?: Action;
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -30,7 +33,9 @@ export function Banner({
   title,
   body,
   action,
+  onDismiss,
 }: BannerProps): ReactNode {
+  const { t } = useTranslation();
   const { ground, colour } = TONES[tone];
   return (
     <View className={clsx('flex-row gap-2.5 rounded-lg px-4 py-3', ground)}>
@@ -55,6 +60,15 @@ export function Banner({
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon='close'
+          label={t('dismiss')}
+          colour={colour}
+          onPress={onDismiss}
+          className='-my-3 -mr-3 self-start'
+        />
+      )}
     </View>
   );
 }

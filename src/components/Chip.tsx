@@ -10,6 +10,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** For a screen reader: what a press does, if the label leaves that out. */
+  hint?: string;
   selected?: boolean;
   disabled?: boolean;
 }
@@ -19,6 +21,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  hint,
   selected = false,
   disabled = false,
 }: ChipProps): ReactNode {
@@ -27,6 +30,7 @@ export function Chip({
     <Touchable
       aria-label={label}
       aria-selected={selected}
+      accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onPress()}
       className='max-w-full justify-center py-1'>

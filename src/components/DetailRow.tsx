@@ -14,7 +14,11 @@ export function DetailRow({ label, value }: DetailRowProps): ReactNode {
       <Text size={14} colour='muted' className='max-w-[50%]'>
         {label}
       </Text>
-      <Text size={14} weight='semibold' className='flex-1 text-right'>
+      <Text
+        selectable
+        size={14}
+        weight='semibold'
+        className='flex-1 text-right'>
         {value}
       </Text>
     </View>

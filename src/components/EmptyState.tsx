@@ -12,7 +12,7 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   body: string;
-  action?: Action;
+  action?: Action & { disabled?: boolean };
 }
 
 export function EmptyState({

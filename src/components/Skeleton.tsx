@@ -41,19 +41,23 @@ export function Bone({ className }: { className: string }): ReactNode {
   return <View className={clsx('rounded-sm bg-line', className)} />;
 }
 
-/** Stands in for a list of `ListCard`s. */
+/** The shape of some `ListCard`s. */
+export function RowBones({ rows }: { rows: number }): ReactNode {
+  return Array.from({ length: rows }, (_, row) => (
+    <Card key={row} className='flex-row items-center gap-3'>
+      <Bone className='h-tile w-tile' />
+      <View className='flex-1 gap-2.5'>
+        <Bone className='h-3.5 w-3/4' />
+        <Bone className='h-3 w-1/2' />
+      </View>
+    </Card>
+  ));
+}
+
 export function ListSkeleton({ rows = 4 }: { rows?: number }): ReactNode {
   return (
     <Skeleton className='gap-3'>
-      {Array.from({ length: rows }, (_, row) => (
-        <Card key={row} className='flex-row items-center gap-3'>
-          <Bone className='h-tile w-tile' />
-          <View className='flex-1 gap-2.5'>
-            <Bone className='h-3.5 w-3/4' />
-            <Bone className='h-3 w-1/2' />
-          </View>
-        </Card>
-      ))}
+      <RowBones rows={rows} />
     </Skeleton>
   );
 }

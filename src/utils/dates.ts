@@ -1,32 +1,31 @@
+import type { Instant } from '@paraph/domain/rules/time';
 import moment from 'moment';
 
 import { i18n } from '../i18n';
 
-type Time = string | Date;
-
 // The month is a word, so that a date reads the same in every country.
 
 /** "7 Jan 2027", in the phone's time zone. */
-export function formatDate(time: Time): string {
+export function formatDate(time: Instant): string {
   return moment(time).format('D MMM YYYY');
 }
 
 /** "7 Jan 2027, 2:05 PM", in the phone's time zone. */
-export function formatDateTime(time: Time): string {
+export function formatDateTime(time: Instant): string {
   return moment(time).format('D MMM YYYY, LT');
 }
 
 /** "Just now" or "3 hours ago"; after a week, the date. */
-export function formatAgo(time: Time): string {
-  if (moment().diff(time, 'minutes') < 1) {
+export function formatAgo(time: Instant, now: Date = new Date()): string {
+  if (moment(now).diff(time, 'minutes') < 1) {
     return i18n.t('justNow');
   }
-  return moment().diff(time, 'weeks') < 1
-    ? moment(time).fromNow()
+  return moment(now).diff(time, 'weeks') < 1
+    ? moment(time).from(now)
     : formatDate(time);
 }
 
 /** "in 3 days" or "2 hours ago". */
-export function formatRelative(time: Time): string {
+export function formatRelative(time: Instant): string {
   return moment(time).fromNow();
 }

@@ -1,0 +1,81 @@
+import type { Dashboard, DashboardGroup } from '@paraph/domain/schemas/lists';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { TextColour } from '../../../styles/tones';
+
+// Narrower than this, at the normal text size, a tile would break its label.
+const MIN_TILE_WIDTH = 100;
+
+const ROWS: DashboardGroup[][] = [
+  ['waiting_for_me', 'waiting_for_others'],
+  ['needs_attention', 'completed', 'drafts'],
+];
+
+const LOOKS: Record<DashboardGroup, { icon: IconName; colour: TextColour }> = {
+  waiting_for_me: { icon: 'draw', colour: 'warning' },
+  waiting_for_others: { icon: 'clock-outline', colour: 'info' },
+  needs_attention: { icon: 'alert-circle-outline', colour: 'danger' },
+  completed: { icon: 'check-circle-outline', colour: 'success' },
+  drafts: { icon: 'file-edit-outline', colour: 'muted' },
+};
+
+interface CountTileProps {
+  group: DashboardGroup;
+  count: number;
+  onPress: () => void;
+}
+
+function CountTile({ group, count, onPress }: CountTileProps): ReactNode {
+  const { t } = useTranslation(['dashboard', 'documents']);
+  const { fontScale } = useWindowDimensions();
+  const { icon, colour } = LOOKS[group];
+  const label = t(`documents:groups.${group}`);
+  const isAlarming = group === 'needs_attention' && count > 0;
+
+  return (
+    <Touchable
+      aria-label={t('count', { label, total: count })}
+      onPress={onPress}
+      style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
+      className='grow rounded-lg border border-line bg-surface py-3 pl-3 pr-1'>
+      <View className='flex-row items-center justify-between overflow-hidden pr-2'>
+        <Text size={26} weight='bold' colour={isAlarming ? 'danger' : 'ink'}>
+          {count}
+        </Text>
+        <Icon name={icon} size={20} colour={count > 0 ? colour : 'muted'} />
+      </View>
+      <Text size={12} colour='muted'>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface CountTilesProps {
+  counts: Dashboard['counts'];
+  onOpen: (group: DashboardGroup) => void;
+}
+
+export function CountTiles({ counts, onOpen }: CountTilesProps): ReactNode {
+  return (
+    <View className='gap-2'>
+      {ROWS.map(groups => (
+        <View key={groups[0]} className='flex-row flex-wrap gap-2'>
+          {groups.map(group => (
+            <CountTile
+              key={group}
+              group={group}
+              count={counts[group]}
+              onPress={() => onOpen(group)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { inSigningOrder } from '@paraph/domain/rules/signingOrder';
+import { phaseOf } from '@paraph/domain/rules/status';
+import type {
+  Recipient,
+  RecipientState,
+} from '@paraph/domain/schemas/recipients';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { IconName } from '../../../components/Icon';
+import { PersonLine } from '../../../components/PersonLine';
+import { Pill } from '../../../components/Pill';
+import { RowGroup } from '../../../components/RowGroup';
+import { Text } from '../../../components/Text';
+import type { Tone } from '../../../styles/tones';
+import type { SectionProps } from '../types';
+
+const STATE_LOOKS: Record<RecipientState, { tone: Tone; icon: IconName }> = {
+  pending: { tone: 'neutral', icon: 'dots-horizontal' },
+  sent: { tone: 'info', icon: 'clock-outline' },
+  viewed: { tone: 'info', icon: 'eye-outline' },
+  signed: { tone: 'success', icon: 'check' },
+  reviewed: { tone: 'success', icon: 'check' },
+  declined: { tone: 'danger', icon: 'close' },
+};
+
+interface RecipientRowProps extends SectionProps {
+  recipient: Recipient;
+}
+
+function RecipientRow({
+  document,
+  now,
+  recipient,
+}: RecipientRowProps): ReactNode {
+  const { t } = useTranslation('documentDetail', { keyPrefix: 'recipients' });
+  const { id, name, email, role, order, authType, state, declineReason } =
+    recipient;
+  const phase = phaseOf(document, now);
+  const traits = [
+    ...(document.enforceOrder ? [t('step', { order })] : []),
+    t(`roles.${role}`),
+    ...(authType === 'none' ? [] : [t(`auth.${authType}`)]),
+  ];
+
+  const stateLabel = (): string => {
+    if (state === 'pending' && phase !== 'in_progress') {
+      return t('neverSent');
+    }
+    // Nothing is mailed to a guest, who signs on the sender's phone.
+    return state === 'sent' && role === 'in_person'
+      ? t('awaitsHost')
+      : t(`states.${state}`);
+  };
+
+  return (
+    <View accessible className='flex-row p-4'>
+      <PersonLine
+        name={name}
+        title={id === document.viewer.recipientId ? t('you', { name }) : name}
+        subtitle={email}
+        colourIndex={recipient.colourIndex}>
+        <View className='mt-2 flex-row flex-wrap items-center gap-2'>
+          {phase !== 'draft' && (
+            <Pill label={stateLabel()} {...STATE_LOOKS[state]} />
+          )}
+          <Text size={12} colour='muted'>
+            {traits.join(' · ')}
+          </Text>
+        </View>
+        {!!declineReason && (
+          <Text size={14} className='mt-2'>
+            {t('quoted', { reason: declineReason })}
+          </Text>
+        )}
+      </PersonLine>
+    </View>
+  );
+}
+
+export function RecipientList({ document, now }: SectionProps): ReactNode {
+  const { t } = useTranslation('documentDetail');
+  return (
+    <RowGroup caption={t('recipients.caption')}>
+      {inSigningOrder(document.recipients).map(recipient => (
+        <RecipientRow
+          key={recipient.id}
+          document={document}
+          now={now}
+          recipient={recipient}
+        />
+      ))}
+    </RowGroup>
+  );
+}

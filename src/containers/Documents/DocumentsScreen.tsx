@@ -1,0 +1,119 @@
+import type { DocumentFilter } from '@paraph/domain/schemas/lists';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FilterBar } from './components/FilterBar';
+import { FilterSheet } from './components/FilterSheet';
+import { NoDocuments } from './components/NoDocuments';
+import { SortSheet } from './components/SortSheet';
+import { narrowingsOf, withoutNarrowings } from './filterWording';
+import { useDocumentList } from './hooks/useDocumentList';
+import { useFilter } from './hooks/useFilter';
+import { Caption } from '../../components/Caption';
+import { DocumentCard } from '../../components/documents/DocumentCard';
+import { FloatingButton } from '../../components/FloatingButton';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchInput } from '../../components/SearchInput';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { TabProps } from '../../routes/types';
+
+const SCOPES: DocumentFilter['scope'][] = ['mine', 'team'];
+
+export function DocumentsScreen({
+  navigation,
+  route,
+}: TabProps<'Documents'>): ReactNode {
+  const { t } = useTranslation('documents');
+  const { filter, setFilter, canSeeTeam } = useFilter(route.params);
+  const list = useDocumentList(filter);
+  const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
+
+  const isNarrowed = narrowingsOf(filter).length > 0 || !!filter.search?.trim();
+  const closeSheet = (): void => setSheet(null);
+  const apply = (next: DocumentFilter): void => {
+    setFilter(next);
+    closeSheet();
+  };
+  const startDocument = (): void =>
+    navigation.navigate('NewDocument', { purpose: 'document' });
+
+  return (
+    <Screen>
+      <Header leading='none' title={t('title')}>
+        <IconButton
+          icon='swap-vertical'
+          label={t('sort.title')}
+          onPress={() => setSheet('sort')}
+        />
+        <IconButton
+          icon='tune-variant'
+          label={t('filter.title')}
+          onPress={() => setSheet('filter')}
+        />
+      </Header>
+      <View className='gap-2 bg-surface px-4 pb-3'>
+        {canSeeTeam && (
+          <SegmentedControl
+            label={t('scopes.label')}
+            options={SCOPES.map(value => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
+            value={filter.scope}
+            onChange={scope => setFilter({ ...filter, scope })}
+          />
+        )}
+        <SearchInput
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={filter.search ?? ''}
+          onChangeText={search =>
+            setFilter({ ...filter, search: search || undefined })
+          }
+        />
+        {isNarrowed && <FilterBar filter={filter} onChange={setFilter} />}
+      </View>
+      <OfflineBanner />
+      <PagedList
+        // Another filter is another list, which starts at its top.
+        key={list.key}
+        pages={list.pages}
+        items={list.rows}
+        renderItem={document => (
+          <DocumentCard document={document} sort={filter.sort} />
+        )}
+        header={
+          list.isFromPhone && (
+            <Caption className='px-1'>{t('search.fromPhone')}</Caption>
+          )
+        }
+        empty={
+          <NoDocuments
+            reason={isNarrowed ? 'narrowed' : filter.scope}
+            onClear={() => setFilter(withoutNarrowings(filter))}
+            onStart={startDocument}
+          />
+        }
+        className='gap-3 px-4 pb-20 pt-4'
+      />
+      <FloatingButton label={t('newDocument')} onPress={startDocument} />
+      <FilterSheet
+        visible={sheet === 'filter'}
+        filter={filter}
+        onApply={apply}
+        onClose={closeSheet}
+      />
+      <SortSheet
+        visible={sheet === 'sort'}
+        filter={filter}
+        onApply={apply}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

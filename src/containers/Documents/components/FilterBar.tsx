@@ -1,0 +1,67 @@
+import {
+  type DocumentFilter,
+  pinNameSchema,
+} from '@paraph/domain/schemas/lists';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { NameSheet } from '../../../components/NameSheet';
+import { showToast } from '../../../components/toast';
+import { usePinFilterMutation } from '../../../reducers/dashboardApi';
+import { describeFilter, narrowingsOf } from '../filterWording';
+
+interface FilterBarProps {
+  filter: DocumentFilter;
+  onChange: (filter: DocumentFilter) => void;
+}
+
+/** What narrows the list, each part removable, and "Pin filter". */
+export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
+  const { t } = useTranslation('documents');
+  const [pinFilter] = usePinFilterMutation();
+  const [isPinning, setPinning] = useState(false);
+
+  const pin = async (name: string): Promise<void> => {
+    await pinFilter({ name, query: filter }).unwrap();
+    showToast(t('pin.done'));
+  };
+
+  return (
+    <View className='-mb-1 -ml-4 flex-row items-center gap-2'>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps='handled'
+        className='flex-1'
+        contentContainerClassName='gap-2 pl-4'>
+        {narrowingsOf(filter).map(({ label, undo }) => (
+          <Chip
+            key={label}
+            selected
+            icon='close'
+            label={label}
+            hint={t('filter.removeHint')}
+            onPress={() => onChange({ ...filter, ...undo })}
+          />
+        ))}
+      </ScrollView>
+      <Chip
+        icon='pin-outline'
+        label={t('pin.title')}
+        onPress={() => setPinning(true)}
+      />
+      <NameSheet
+        visible={isPinning}
+        title={t('pin.title')}
+        intro={t('pin.intro')}
+        schema={pinNameSchema}
+        initialName={describeFilter(filter)}
+        submitLabel={t('pin.confirm')}
+        onSubmit={pin}
+        onClose={() => setPinning(false)}
+      />
+    </View>
+  );
+}
