@@ -30,7 +30,7 @@ export async function localSurroundings(
       port: 0,
       publicUrl: 'http://127.0.0.1',
       appSecret: 'a secret for development and tests only',
-      databasePoolSize: 5,
+      databasePoolSize: 4,
       trustedProxies: [],
       rateLimitScale: 1,
       runsSchedule: true,

@@ -22,7 +22,7 @@ export class SettingsError extends Error {}
 
 const environmentSchema = z.object({
   DATABASE_URL: setting.databaseUrl,
-  DATABASE_POOL_SIZE: setting.wholeNumber(3, 500).default(10),
+  DATABASE_POOL_SIZE: setting.wholeNumber(2, 500).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: setting.wholeNumber(0, 65_535).default(3000),
   PUBLIC_URL: setting.secureOrigin,

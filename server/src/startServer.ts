@@ -49,7 +49,7 @@ async function openServices(surroundings: Surroundings): Promise<Services> {
     db,
     pdf: createPdfPool(),
     keys: createKeys(config.appSecret),
-    live: createLive(pool, clock, log),
+    live: createLive(config, clock, log),
     jobs: await openJobs(config, log),
   };
 }

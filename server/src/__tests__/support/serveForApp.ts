@@ -15,7 +15,10 @@ const stopped = Promise.race([
   once(process.stdin.resume(), 'end'),
   stopSignal(),
 ]);
-const server = await startTestServer();
+// A test's webhook receiver is on loopback.
+const server = await startTestServer({
+  config: { allowsPrivateWebhooks: true },
+});
 
 type Command = (input: ReturnType<typeof JSON.parse>) => unknown;
 

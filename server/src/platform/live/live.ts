@@ -1,12 +1,13 @@
 import type { LiveEvents } from '@paraph/domain/schemas/notifications';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Server as HttpServer } from 'node:http';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 
 import type { Clock } from '../clock';
+import type { Config } from '../config';
 import type { Tx } from '../database/database';
 import type { Log } from '../log';
+import { createAdapterPool } from './adapterPool';
 
 interface Listener {
   user: { id: string };
@@ -36,7 +37,8 @@ export interface Live {
 const userRoom = (userId: string): string => `user:${userId}`;
 const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
-export function createLive(pool: Pool, clock: Clock, log: Log): Live {
+export function createLive(config: Config, clock: Clock, log: Log): Live {
+  const pool = createAdapterPool(config.databaseUrl, log);
   const report = (err: unknown): void =>
     log.warn({ err }, 'live events failed');
   const io = new Server({
@@ -96,6 +98,10 @@ export function createLive(pool: Pool, clock: Clock, log: Log): Live {
     },
 
     stopServing: () => io.engine.close(),
-    close: () => io.close(),
+
+    async close() {
+      await io.close();
+      await pool.end();
+    },
   };
 }

@@ -1,0 +1,95 @@
+import { beforeAll, expect, it } from 'vitest';
+
+import { Inbox } from '../../../../dev/standIns/inbox';
+import { uniqueEmail } from '../../__tests__/support/accounts';
+import { createSmtpMailer } from '../mail/smtpMailer';
+
+const from = { name: 'Paraph', address: 'paraph@example.com' };
+const content = {
+  subject: 'Lease',
+  heading: 'Please sign',
+  paragraphs: ['It is ready.'],
+};
+
+const inbox = new Inbox();
+let mailer;
+
+beforeAll(async () => {
+  mailer = createSmtpMailer({ url: await inbox.listen(), from });
+  return async () => {
+    mailer.close();
+    await inbox.close();
+  };
+});
+
+async function deliver(changes) {
+  const to = uniqueEmail();
+  await mailer.send({ to, ...content, ...changes });
+  return inbox.next(to);
+}
+
+it('says everything in plain text too', async () => {
+  const { text } = await deliver({
+    quote: { by: 'Example Landlord', text: 'Hello,\nplease sign.' },
+    details: [{ label: 'Expires', value: 'March 8, 2027' }],
+    code: '123456',
+    action: { label: 'Review', url: 'https://example.com/sign/abc' },
+    footnote: 'Do not forward this mail.',
+  });
+
+  expect(text.trim().split('\n\n')).toEqual([
+    'Please sign',
+    'It is ready.',
+    'Example Landlord:\n> Hello,\n> please sign.',
+    'Expires: March 8, 2027',
+    '123456',
+    'Review:\nhttps://example.com/sign/abc',
+    'Do not forward this mail.',
+  ]);
+});
+
+it('keeps markup in any part as text', async () => {
+  const typed = '"><u>';
+
+  const { html } = await deliver({
+    subject: typed,
+    heading: typed,
+    paragraphs: [typed],
+    quote: { by: typed, text: typed },
+    details: [{ label: typed, value: typed }],
+    action: { label: typed, url: typed },
+    footnote: typed,
+  });
+
+  expect(html).not.toContain('<u>');
+  expect(html.match(/&quot;&gt;&lt;u&gt;/g)).toHaveLength(10);
+});
+
+it("sends in a person's name from Paraph's address, whatever the name holds", async () => {
+  const onBehalfOf = {
+    name: 'Landlord, <ceo@example.com>',
+    email: 'landlord@example.com',
+  };
+
+  expect(await deliver({ onBehalfOf })).toMatchObject({
+    from: '"Landlord, <ceo@example.com> via Paraph" <paraph@example.com>',
+    replyTo: 'landlord@example.com',
+  });
+});
+
+it('reports a mailbox that does not exist as refused', async () => {
+  const to = uniqueEmail();
+  inbox.refuse(to);
+
+  expect(await mailer.send({ to, ...content })).toEqual({
+    status: 'refused',
+    reason: '550 No such mailbox',
+  });
+});
+
+it('fails, so as to be retried, if the server says to come back later', async () => {
+  const to = uniqueEmail();
+  inbox.defer(to);
+
+  await expect(mailer.send({ to, ...content })).rejects.toThrow('451');
+});
