@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { connectLive } from '../core/live/connectLive';
-import { api, refreshEverything } from '../reducers/api';
+import { api, refreshDocument, refreshEverything } from '../reducers/api';
 import { useAppDispatch } from '../reducers/hooks';
 import { selectGuest } from '../reducers/sessionSlice';
 import type { AppThunk } from '../reducers/types';
@@ -21,13 +21,7 @@ function listen(): AppThunk<() => void> {
     const stopLive = connectLive(device.config.apiUrl, http.tokens, {
       onNotification,
       onDocumentUpdated: ({ documentId }) =>
-        dispatch(
-          api.util.invalidateTags([
-            { type: 'Document', id: documentId },
-            'Documents',
-            'Dashboard',
-          ]),
-        ),
+        dispatch(refreshDocument(documentId)),
       onGap: () => dispatch(refreshEverything()),
     });
 

@@ -51,3 +51,12 @@ export const api = createApi({
 export function refreshEverything(): UnknownAction {
   return api.util.invalidateTags([...TAGS]);
 }
+
+/** Fetches again whatever shows this document. */
+export function refreshDocument(id: string): UnknownAction {
+  return api.util.invalidateTags([
+    { type: 'Document', id },
+    'Documents',
+    'Dashboard',
+  ]);
+}

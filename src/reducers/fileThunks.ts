@@ -7,3 +7,9 @@ export function cacheFile(file: RemoteFile): AppThunk<Promise<string>> {
   return (_dispatch, getState, { fileCache }) =>
     fileCache.get(selectUserId(getState()), file);
 }
+
+/** The path on the phone of a server file that may have changed. */
+export function downloadFile(file: RemoteFile): AppThunk<Promise<string>> {
+  return (_dispatch, getState, { fileCache }) =>
+    fileCache.refresh(selectUserId(getState()), file);
+}

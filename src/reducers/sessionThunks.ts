@@ -4,6 +4,7 @@ import { accountSecrets } from '../core/storage/accountSecrets';
 import { accountStorage, deviceStorage } from '../core/storage/accountStorage';
 import { repliesWritten } from '../core/storage/savedReplies';
 import { api } from './api';
+import { abandonDrafts } from './drafts/draftStorage';
 import {
   type Guest,
   guestChanged,
@@ -85,6 +86,7 @@ export function signOut(): AppThunk<Promise<void>> {
     if (!userId) {
       return;
     }
+    await dispatch(abandonDrafts());
     await dispatch(endSession({ lapsed: false }));
     await repliesWritten();
     await Promise.all([

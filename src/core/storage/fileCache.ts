@@ -7,7 +7,6 @@ const MAX_CACHE_BYTES = 200 * MEGABYTE;
 const DOWNLOADS_BETWEEN_TRIMS = 20;
 
 export interface RemoteFile {
-  /** A path on the server whose bytes never change. */
   url: string;
   /** A signing session's token. Left out, the account's is used. */
   bearer?: string;
@@ -20,6 +19,8 @@ export interface RemoteFile {
 export interface FileCache {
   /** The file's path, once it has been downloaded. */
   get: (userId: string | null, file: RemoteFile) => Promise<string>;
+  /** Downloads it again, for a file that changes. */
+  refresh: (userId: string | null, file: RemoteFile) => Promise<string>;
   clear: () => Promise<void>;
 }
 
@@ -31,38 +32,42 @@ export function createFileCache(
   const underWay = new Map<string, Promise<string>>();
   let downloads = 0;
 
-  async function fetchOnce(
-    folder: string,
-    path: string,
+  async function refresh(
+    userId: string | null,
     file: RemoteFile,
   ): Promise<string> {
-    if (!(await files.exists(path))) {
-      if (downloads++ % DOWNLOADS_BETWEEN_TRIMS === 0) {
-        await evictOldest(files, folder, maxBytes);
-      }
-      await http.download({ ...file, path });
+    if (downloads++ % DOWNLOADS_BETWEEN_TRIMS === 0) {
+      await evictOldest(files, folderOf(userId), maxBytes);
     }
+    const path = pathOf(userId, file);
+    await http.download({ ...file, path });
     return path;
   }
 
-  return {
-    get: (userId, file) => {
-      const folder = `cache/${userId ?? 'guest'}`;
-      const path = `${folder}/${fileNameOf(file.url)}`;
-      const fetching =
-        underWay.get(path) ??
-        fetchOnce(folder, path, file).finally(() => underWay.delete(path));
-      underWay.set(path, fetching);
-      return fetching;
-    },
-    clear: () => files.remove('cache'),
-  };
+  function get(userId: string | null, file: RemoteFile): Promise<string> {
+    const path = pathOf(userId, file);
+    const getting =
+      underWay.get(path) ??
+      files
+        .exists(path)
+        .then(exists => (exists ? path : refresh(userId, file)))
+        .finally(() => underWay.delete(path));
+    underWay.set(path, getting);
+    return getting;
+  }
+
+  return { get, refresh, clear: () => files.remove('cache') };
 }
 
-// iOS decides how to show a file by its extension.
-function fileNameOf(url: string): string {
+function folderOf(userId: string | null): string {
+  return `cache/${userId ?? 'guest'}`;
+}
+
+function pathOf(userId: string | null, { url }: RemoteFile): string {
+  const name = url.slice(1).replace(/[^a-z0-9-]/gi, '_');
+  // iOS decides how to show a file by its extension.
   const extension = url.includes('/image') ? 'webp' : 'pdf';
-  return `${url.slice(1).replace(/[^a-z0-9-]/gi, '_')}.${extension}`;
+  return `${folderOf(userId)}/${name}.${extension}`;
 }
 
 async function evictOldest(

@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+
+import { App } from '../../../App';
+import { createBrowserDevice } from './browserDevice';
+import '../../../global.css';
+import './preview.css';
+
+const { device, script } = createBrowserDevice();
+
+// In the console, `phone.openLink(url)` or `phone.permission = 'denied'`.
+Object.assign(window, { phone: script });
+
+AppRegistry.registerComponent('Paraph', () => App);
+AppRegistry.runApplication('Paraph', {
+  rootTag: document.getElementById('root'),
+  initialProps: { device },
+});

@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+const ENTRY = 'server/src/__tests__/support/serveForApp.ts';
+
+export async function callJson(url, { method = 'GET', token, body } = {}) {
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(isJson && { 'content-type': 'application/json' }),
+    },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`${method} ${url} gave ${response.status}: ${text}`);
+  }
+  return text ? JSON.parse(text) : null;
+}
+
+/** Runs the real server, on a database of its own, for this test file. */
+export function useServer() {
+  let child;
+  let controlUrl;
+
+  const control = (name, body = {}) =>
+    callJson(`${controlUrl}/${name}`, { method: 'POST', body });
+
+  const server = {
+    url: '',
+    control,
+    mails: to => control('mails', { to }),
+    nextMail: (to, subject) =>
+      control('next-mail', { to, subject: subject?.source }),
+    nextSms: to => control('next-sms', { to }),
+    advanceClock: duration => control('advance-clock', duration),
+    runRecurringJobs: () => control('run-recurring-jobs'),
+    idle: () => control('idle'),
+    sql: (text, values) => control('sql', { text, values }),
+  };
+
+  beforeAll(async () => {
+    child = spawn(process.execPath, ['--import', 'tsx', ENTRY], {
+      stdio: ['pipe', 'pipe', 'inherit'],
+    });
+    const lines = createInterface(child.stdout);
+    const [addresses] = await once(lines, 'line');
+    lines.on('line', line => process.stderr.write(`${line}\n`));
+    ({ url: server.url, controlUrl } = JSON.parse(addresses));
+  });
+
+  afterAll(async () => {
+    child.stdin.end();
+    await once(child, 'exit');
+  });
+
+  return server;
+}

@@ -1,0 +1,96 @@
+import {
+  currentField,
+  emptyOptionalFields,
+  finishRequest,
+  isFilled,
+  nextOptionalField,
+  nextRequiredField,
+  progressOf,
+  signatureKindOf,
+} from '@paraph/domain/rules/walkthroughSelectors';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionFooter } from '../../../components/ActionFooter';
+import { Button } from '../../../components/Button';
+import { FormError } from '../../../components/FormError';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useDevice } from '../../../core/device/DeviceContext';
+import { toApiError } from '../../../core/http/apiError';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTask } from '../../../hooks/useTask';
+import type { Act } from '../hooks/useSigningSession';
+import type { WalkControls } from '../hooks/useWalk';
+import { FieldPanel } from './FieldPanel';
+
+interface WalkFooterProps {
+  act: Act;
+  controls: WalkControls;
+}
+
+/** The current field's control, the progress, and Next or Finish. */
+export function WalkFooter({ act, controls }: WalkFooterProps): ReactNode {
+  const { t } = useTranslation('signing');
+  const { config } = useDevice();
+  const isOnline = useIsOnline();
+  const { walk, visit } = controls;
+  const field = currentField(walk);
+  const next = nextRequiredField(walk);
+  const optional = nextOptionalField(walk);
+  const awaitsSignature =
+    field && signatureKindOf(field) && !isFilled(walk, field);
+
+  const finish = useTask(async () => {
+    try {
+      await act('sign', finishRequest(walk, config.timeZone()));
+    } catch (error) {
+      const { fieldId } = toApiError(error);
+      walk.fields.filter(({ id }) => id === fieldId).forEach(visit);
+      throw error;
+    }
+  });
+
+  return (
+    <ActionFooter>
+      {field && (
+        <FieldPanel
+          key={field.id}
+          field={field}
+          controls={controls}
+          onDone={() => next && visit(next)}
+        />
+      )}
+      <FormError message={finish.failure} />
+      <View className='flex-row flex-wrap items-center gap-x-4'>
+        <Text weight='bold' aria-live='polite'>
+          {t('progress', { ...progressOf(walk) })}
+        </Text>
+        {optional && (
+          <Touchable onPress={() => visit(optional)} className='justify-center'>
+            <Text size={14} colour='muted' className='underline'>
+              {t('optionalLeft', { count: emptyOptionalFields(walk).length })}
+            </Text>
+          </Touchable>
+        )}
+        {next ? (
+          <Button
+            className='grow'
+            variant={awaitsSignature ? 'secondary' : 'primary'}
+            label={t('next')}
+            onPress={() => visit(next)}
+          />
+        ) : (
+          <Button
+            className='grow'
+            label={t('finish')}
+            disabled={!isOnline}
+            busy={finish.isRunning}
+            onPress={finish.run}
+          />
+        )}
+      </View>
+    </ActionFooter>
+  );
+}
