@@ -4,7 +4,9 @@ import { type Bounds, type Ink, toSvgPath } from '@paraph/domain/rules/ink';
 
 import { operands } from './pdfObjects';
 import type { FontSet } from './text/fontSet';
-import { showLine } from './text/showLine';
+import { glyphShape } from './text/glyphShape';
+import { placeGlyphs } from './text/placeGlyphs';
+import { isMovedAccent, showLine } from './text/showLine';
 import type { Line } from './text/wrapText';
 
 interface Pen {
@@ -35,6 +37,9 @@ export class Canvas {
       `BT ${rgb(colour)} rg 1 0 0 -1 ${operands(left, baseline)} Tm`,
       showLine(line, this.fonts),
       'ET',
+      ...placeGlyphs(line, isMovedAccent).map(accent =>
+        glyphShape(accent, left, baseline),
+      ),
     );
   }
 

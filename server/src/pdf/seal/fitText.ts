@@ -8,6 +8,7 @@ import {
 import type { Bounds, Size } from '@paraph/domain/rules/ink';
 
 import type { Canvas } from './canvas';
+import { placeGlyphs } from './text/placeGlyphs';
 import {
   type Paragraph,
   shapeText,
@@ -115,23 +116,15 @@ function indentOf(line: Line, { align }: TextStyle, room: number): number {
 }
 
 function staysInside({ line, left, baseline }: PlacedLine, box: Size): boolean {
-  const scale = line.size / UNITS_PER_EM;
-  let pen = left;
-
-  for (const { typeface, clusters } of line.runs) {
-    for (const glyph of clusters.flatMap(cluster => cluster.glyphs)) {
-      const ink = typeface.font.glyphExtents(glyph.id);
-      if (ink?.width) {
-        const x = pen + scale * (glyph.xOffset + ink.xBearing);
-        const y = baseline - scale * (glyph.yOffset + ink.yBearing);
-        const pastRight = x + scale * ink.width - box.width;
-        const pastBottom = y - scale * ink.height - box.height;
-        if (Math.max(-x, -y, pastRight, pastBottom) > OVERHANG) {
-          return false;
-        }
-      }
-      pen += scale * glyph.advance;
+  return placeGlyphs(line).every(({ glyph, typeface, x, y, scale }) => {
+    const ink = typeface.font.glyphExtents(glyph.id);
+    if (!ink?.width) {
+      return true;
     }
-  }
-  return true;
+    const inkLeft = left + x + scale * ink.xBearing;
+    const inkTop = baseline + y - scale * ink.yBearing;
+    const pastRight = inkLeft + scale * ink.width - box.width;
+    const pastBottom = inkTop - scale * ink.height - box.height;
+    return Math.max(-inkLeft, -inkTop, pastRight, pastBottom) <= OVERHANG;
+  });
 }

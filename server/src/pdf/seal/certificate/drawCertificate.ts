@@ -1,3 +1,4 @@
+import { disclosureSections } from '@paraph/domain/rules/disclosureSections';
 import type { Disclosure } from '@paraph/domain/schemas/signing';
 
 import type { Canvas } from '../canvas';
@@ -55,11 +56,10 @@ function startSection(
 function drawDisclosure(flow: PageFlow, { version, text }: Disclosure): void {
   startSection(flow, `Electronic signature disclosure, version ${version}`);
 
-  for (const paragraph of text.split('\n\n')) {
-    const [heading = '', ...body] = paragraph.split('\n');
+  for (const { heading, body } of disclosureSections(text)) {
     flow.write([
       ...linesOf(heading, STYLES.strong, flow.width),
-      ...linesOf(body.join(' '), STYLES.body, flow.width),
+      ...linesOf(body, STYLES.body, flow.width),
     ]);
     flow.skip(6);
   }

@@ -1,20 +1,28 @@
 import { operands, utf16Hex } from '../pdfObjects';
 import type { EmbeddedFont } from './embeddedFont';
 import type { FontSet } from './fontSet';
-import type { Cluster, Glyph } from './shapeRun';
-import { type Typeface, UNITS_PER_EM } from './typefaces';
+import { type Cluster, type Glyph, readsRightToLeft } from './shapeRun';
+import type { Typeface } from './typefaces';
 import type { Line } from './wrapText';
 
 // What a cluster's further glyphs are read as. Readers skip it, where they
 // would make up a character for a glyph that maps to nothing.
 const ZERO_WIDTH_SPACE = '\u200B';
 
+/**
+ * As text, an accent that shaping has moved would split its word, and readers
+ * would no longer find the word. It is drawn as a shape instead.
+ */
+export function isMovedAccent(glyph: Glyph): boolean {
+  return glyph.yOffset !== 0 || (glyph.advance === 0 && glyph.xOffset !== 0);
+}
+
 /** The operators that draw a line from the current text position. */
 export function showLine({ runs, size }: Line, fonts: FontSet): string {
   let current: Typeface | undefined;
   let shown = '';
 
-  for (const { typeface, clusters } of runs) {
+  for (const { typeface, clusters, level } of runs) {
     if (typeface !== current) {
       const setFont = `/${typeface.name} ${operands(size)} Tf`;
       shown += current ? between(setFont) : `${setFont}[`;
@@ -22,7 +30,7 @@ export function showLine({ runs, size }: Line, fonts: FontSet): string {
     }
     const font = fonts.use(typeface);
     for (const cluster of clusters) {
-      shown += showCluster(cluster, font, size);
+      shown += showCluster(cluster, level, font);
     }
   }
   return current ? `${shown}]TJ`.replaceAll('[]TJ', ' ') : '';
@@ -35,33 +43,33 @@ function between(operator: string): string {
 
 function showCluster(
   { text, glyphs }: Cluster,
+  level: number,
   font: EmbeddedFont,
-  size: number,
 ): string {
   const carrier = glyphs.find(glyph => glyph.advance > 0) ?? glyphs[0];
   let shown = '';
   for (const glyph of glyphs) {
-    const code = font.codeFor(
+    shown += showGlyph(
       glyph,
       glyph === carrier ? text : ZERO_WIDTH_SPACE,
+      font,
     );
-    shown += showGlyph(glyph, code, size);
   }
-  if (glyphs.length === 1) {
+  // Readers take a line from left to right, and turn such text around themselves.
+  const asRead = readsRightToLeft(level) ? [...text].reverse().join('') : text;
+  if (glyphs.length === 1 && asRead === text) {
     return shown;
   }
-  const span = `/Span<</ActualText<feff${utf16Hex(text)}>>>BDC`;
+  const span = `/Span<</ActualText<feff${utf16Hex(asRead)}>>>BDC`;
   return between(span) + shown + between('EMC');
 }
 
 /** In a TJ array, a number moves the pen back by thousandths of the size. */
-function showGlyph(glyph: Glyph, code: string, size: number): string {
-  const before = -glyph.xOffset;
-  const after = glyph.width + glyph.xOffset - glyph.advance;
-  const shown = `${before ? ` ${before}` : ''}<${code}>${after || ''}`;
-  if (glyph.yOffset === 0) {
-    return shown;
+function showGlyph(glyph: Glyph, text: string, font: EmbeddedFont): string {
+  if (isMovedAccent(glyph)) {
+    return ` ${-glyph.advance}`;
   }
-  const rise = operands((glyph.yOffset * size) / UNITS_PER_EM);
-  return between(`${rise} Ts`) + shown + between('0 Ts');
+  const before = glyph.xOffset ? ` ${-glyph.xOffset}` : '';
+  const after = glyph.width + glyph.xOffset - glyph.advance || '';
+  return `${before}<${font.codeFor(glyph, text)}>${after}`;
 }
