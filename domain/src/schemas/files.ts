@@ -81,3 +81,5 @@ export const suggestionSchema = boxSchema.extend({
   required: z.boolean(),
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
+
+export const suggestionsSchema = z.object({ items: z.array(suggestionSchema) });

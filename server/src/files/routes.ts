@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@paraph/domain/schemas/common';
 import {
   mergeFilesSchema,
+  suggestionsSchema,
   uploadedFileSchema,
   uploadQuerySchema,
 } from '@paraph/domain/schemas/files';
@@ -13,6 +14,7 @@ import { ownFile } from './fileRows';
 import { mergeFiles } from './mergeFiles';
 import { receiveParts } from './receiveParts';
 import { retryFile } from './retryFile';
+import { suggestFields } from './suggestFields';
 import { uploadFile } from './uploadFile';
 
 const CONVERSIONS: RateLimit = {
@@ -83,6 +85,25 @@ export function fileRoutes(app: App, services: Services): void {
     },
     request =>
       ownFile(services.db, userCallerOf(request).user.id, request.params.id),
+  );
+
+  app.get(
+    '/files/:id/suggestions',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Suggest where a file’s fields go',
+        params: idParamsSchema,
+        response: { 200: suggestionsSchema },
+      },
+    },
+    async request => {
+      const { user } = userCallerOf(request);
+      return {
+        items: await suggestFields(services, user.id, request.params.id),
+      };
+    },
   );
 
   app.post(

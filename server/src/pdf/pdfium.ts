@@ -38,17 +38,24 @@ export function makeStruct(members: number[]): number {
   return pointer;
 }
 
-/** Reads the floats that a PDFium function writes through a pointer. */
-export function readFloats(
-  count: number,
-  write: (pointer: number) => unknown,
-): number[] {
-  return withMemory(count * WORD_BYTES, pointer => {
-    const start = pointer / WORD_BYTES;
-    wasm.HEAPF32.fill(0, start, start + count);
+type Write = (pointer: number) => unknown;
+
+/** Reads what a PDFium function writes through a pointer. */
+function readWords(count: number, write: Write): ArrayBuffer {
+  const size = count * WORD_BYTES;
+  return withMemory(size, pointer => {
+    wasm.HEAPU8.fill(0, pointer, pointer + size);
     write(pointer);
-    return Array.from(wasm.HEAPF32.subarray(start, start + count));
+    return wasm.HEAPU8.slice(pointer, pointer + size).buffer;
   });
+}
+
+export function readFloats(count: number, write: Write): number[] {
+  return [...new Float32Array(readWords(count, write))];
+}
+
+export function readIntegers(count: number, write: Write): number[] {
+  return [...new Int32Array(readWords(count, write))];
 }
 
 // PDFium reads only the parts of a file that it needs. A whole copy in its

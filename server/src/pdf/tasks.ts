@@ -6,6 +6,7 @@ import { extractPage } from './pages/extractPage';
 import { readPageText } from './pages/readPageText';
 import { renderPage } from './pages/renderPage';
 import { sealTasks } from './seal/tasks';
+import { findFieldGroups } from './suggest/findFieldGroups';
 
 /** What `services.pdf.run` can do. Each takes one cloneable input. */
 export const tasks = {
@@ -16,5 +17,6 @@ export const tasks = {
   renderPage,
   extractPage,
   readPageText,
+  findFieldGroups,
   ...sealTasks,
 };

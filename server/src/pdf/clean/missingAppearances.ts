@@ -12,7 +12,8 @@ import { type AnswerStyle, drawAnswer } from './drawAnswer';
 import { answerOf, fieldTypeOf, isField } from './formFields';
 
 const DEFAULT_TEXT_SIZE = 12;
-const SHOWS_SOMETHING = /T[jJ]|\bDo\b|\)\s*['"]|\bc\s/;
+// A string that is not empty, another drawing, or letters drawn as curves.
+const SHOWS_SOMETHING = /\([^)]|<[\dA-Fa-f]|\sDo\b|\sc\s/;
 
 /**
  * Many programs store a form's answers and leave it to the viewer to draw
@@ -58,11 +59,13 @@ function needsDrawing(annotation: Annotation, areStale: boolean): boolean {
   if (!appearance) {
     return type !== undefined || wordsOf(annotation) !== '';
   }
-  if (!type || wordsOf(annotation) === '') {
+  if (type !== 'text' && type !== 'dropdown') {
     return false;
   }
+  // A blank appearance must not hide an answer, nor a missing value erase one.
   const operators = Buffer.from(appearance.getDecodedData()).toString('latin1');
-  return areStale || !SHOWS_SOMETHING.test(operators);
+  const looksBlank = !SHOWS_SOMETHING.test(operators);
+  return answerOf(annotation) ? areStale || looksBlank : areStale && looksBlank;
 }
 
 function wordsOf(annotation: Annotation): string {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { pdfium, wasm, withDocument, withMemory, withPage } from '../pdfium';
+import { offerFallbackFonts } from './fallbackFonts';
 
 const BGRX_FORMAT = 3;
 const RGB_BYTE_ORDER = 0x10;
@@ -13,6 +14,10 @@ const MAX_WEBP_SIDE = 16_383;
 
 // Lossless WebP is the smaller for text, and many times larger for a photo.
 const PHOTO_SHARE_OF_CHANGING_PIXELS = 0.25;
+
+const SHADE_STEP = 17;
+
+offerFallbackFonts();
 
 interface Bitmap {
   pixels: Uint8Array;
@@ -33,11 +38,15 @@ export async function renderPage(
   const { pixels, width, height } = withDocument(input.pdf, document =>
     withPage(document, input.page, page => draw(page, input.width)),
   );
+  const lossless = !looksLikePhoto(pixels);
+  if (lossless) {
+    coarsenEdges(pixels);
+  }
   const { data } = await sharp(pixels, {
     raw: { width, height, channels: CHANNELS },
   })
     .removeAlpha()
-    .webp({ lossless: !looksLikePhoto(pixels), quality: 75, effort: 1 })
+    .webp({ lossless, quality: 75, effort: 1 })
     .toUint8Array();
   return data;
 }
@@ -88,4 +97,17 @@ function looksLikePhoto(pixels: Uint8Array): boolean {
     }
   }
   return changes / colours.length > PHOTO_SHARE_OF_CHANGING_PIXELS;
+}
+
+/** Sixteen shades smooth a letter's edge as well as 256, in a quarter fewer bytes. */
+function coarsenEdges(pixels: Uint8Array): void {
+  const colours = new Uint32Array(pixels.buffer);
+  for (let index = 1; index < colours.length - 1; index++) {
+    const colour = colours[index];
+    if (colour !== colours[index - 1] && colour !== colours[index + 1]) {
+      for (let at = index * CHANNELS; at < (index + 1) * CHANNELS; at++) {
+        pixels[at] = Math.round((pixels[at] ?? 0) / SHADE_STEP) * SHADE_STEP;
+      }
+    }
+  }
 }

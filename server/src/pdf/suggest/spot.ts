@@ -1,0 +1,14 @@
+import type { Suggestion } from '@paraph/domain/schemas/files';
+
+import type { Area } from './area';
+
+/** A suggestion in the making, on one page. */
+export interface Spot
+  extends
+    Area,
+    Pick<Suggestion, 'type' | 'source' | 'label' | 'options' | 'required'> {
+  /** The words that say whose it is, such as "tenant". Often there are none. */
+  owner: string;
+  /** Only a tag gives a number. */
+  party?: number;
+}
