@@ -4,6 +4,7 @@ import {
   isEverAllowed,
   needsSigningSession,
 } from '@paraph/domain/rules/allowedActions';
+import { isInvited } from '@paraph/domain/rules/signingOrder';
 import { phaseOf } from '@paraph/domain/rules/status';
 import type { DocumentSummary, Viewer } from '@paraph/domain/schemas/documents';
 
@@ -12,7 +13,7 @@ import type { SigningClaims } from '../platform/auth/signingSession';
 import type { RecipientRow } from '../platform/database/tables/documents';
 import { notFound, Refusal } from '../platform/refusal';
 import type { DocumentSnapshot } from './loadDocument';
-import { PHASE_MESSAGES, reassignedAway, wrongStatus } from './refusals';
+import { PHASE_MESSAGES, wrongStatus } from './refusals';
 import {
   isOnSendersSide,
   type StoredDocument,
@@ -35,13 +36,21 @@ export function recipientById(
 export function claimedRecipient(
   stored: StoredDocument,
   claims: SigningClaims,
+  statusIfReassigned = 410,
 ): RecipientRow {
   if (claims.documentId !== stored.document.id) {
     throw notFound('document');
   }
   const recipient = recipientById(stored, claims.recipientId);
   if (recipient.linkVersion !== claims.linkVersion) {
-    throw reassignedAway();
+    throw new Refusal(
+      statusIfReassigned,
+      'recipient_reassigned',
+      'This request was reassigned, so this link no longer works.',
+    );
+  }
+  if (!isInvited(recipient)) {
+    throw notFound('document');
   }
   return recipient;
 }

@@ -47,9 +47,12 @@ export async function changeLockedDocument<Result>(
   };
   const result = await action(change);
 
-  await writeRecipients(change);
-  if (Object.keys(change.changedColumns).length > 0) {
+  const documentChanged = Object.keys(change.changedColumns).length > 0;
+  if (documentChanged) {
     await writeDocument(services, change);
+  }
+  if (documentChanged || change.changedRecipients.size > 0) {
+    await writeRecipients(change);
     await announceChange(services, change);
   }
   return result;

@@ -4,11 +4,11 @@ import { Readable } from 'node:stream';
 
 import { actorOf } from '../audit/actor';
 import { recordEvent } from '../audit/recordEvent';
+import { throttleTrail } from '../audit/throttleTrail';
 import { findReadyFile } from '../files/readyFile';
 import type { Caller } from '../platform/auth/caller';
 import type { DocumentRow } from '../platform/database/tables/documents';
 import type { Services } from '../platform/services';
-import { type RateLimit, throttle } from '../platform/throttle';
 import { makeAuditTrail } from '../sealing/makeAuditTrail';
 import { stampFields } from '../sealing/stampFields';
 import { assertAllowed, claimedRecipient } from './access';
@@ -27,14 +27,6 @@ interface PdfBody {
   size: number;
 }
 
-// Each download adds to the trail, which the certificate prints in full.
-const DOWNLOADS: RateLimit = {
-  name: 'download',
-  max: 60,
-  window: { hours: 1 },
-  message: 'You have downloaded this document too often. Try again later.',
-};
-
 const PARTS = {
   file: { action: 'download', detail: 'The document' },
   audit: { action: 'download_audit', detail: 'The audit trail' },
@@ -51,7 +43,7 @@ export async function downloadPdf(
     caller.kind === 'signing'
       ? claimedRecipient(snapshot, caller.session)
       : caller.user;
-  await throttle(services, DOWNLOADS, `${documentId}/${person.email}`);
+  await throttleTrail(services, documentId, person.email);
 
   const body = await openPdf(services, snapshot.document, part);
   try {

@@ -15,11 +15,3 @@ export const PHASE_MESSAGES: Record<Phase, string> = {
 export function wrongStatus(message: string): Refusal {
   return new Refusal(409, 'wrong_status', message);
 }
-
-export function reassignedAway(): Refusal {
-  return new Refusal(
-    410,
-    'recipient_reassigned',
-    'This request was reassigned, so this link no longer works.',
-  );
-}

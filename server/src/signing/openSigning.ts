@@ -6,6 +6,7 @@ import type {
 
 import { actorOf } from '../audit/actor';
 import { recordEvent } from '../audit/recordEvent';
+import { throttleTrail } from '../audit/throttleTrail';
 import { type DocumentChange, updateRecipient } from '../documents/change';
 import { changeDocument } from '../documents/changeDocument';
 import { tellSender } from '../notifications/tell';
@@ -14,20 +15,11 @@ import { signingSessionToken } from '../platform/auth/signingSession';
 import { issueToken } from '../platform/auth/tokens';
 import type { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import { type RateLimit, throttle } from '../platform/throttle';
 import { checkAccessCode } from './accessCode';
 import type { CodeAttempt } from './codeAttempt';
 import { liveRecipient } from './findInvitee';
 import { checkOneTimeCode } from './oneTimeCode';
 import { readSigningToken } from './signingToken';
-
-// Each opening can add to the trail, which the certificate prints in full.
-const OPENINGS: RateLimit = {
-  name: 'open-signing',
-  max: 60,
-  window: { hours: 1 },
-  message: 'This link has been opened too often. Try again later.',
-};
 
 const METHODS: Record<Exclude<AuthType, 'none'>, string> = {
   access_code: 'By access code',
@@ -43,11 +35,7 @@ export async function openSigning(
 ): Promise<SigningSession> {
   const claims = await readSigningToken(services, token);
   const { documentId, recipientId, linkVersion } = claims;
-  await throttle(
-    services,
-    OPENINGS,
-    `${documentId}/${recipientId}/${linkVersion}`,
-  );
+  await throttleTrail(services, documentId, `${recipientId}/${linkVersion}`);
 
   const { refusal, consented } = await changeDocument(
     services,

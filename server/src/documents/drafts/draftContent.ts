@@ -94,11 +94,9 @@ export async function writeDraftContent(
     .insertInto('documentFields')
     .values({ documentId, fields: JSON.stringify(content.fields) })
     .onConflict(conflict =>
-      conflict
-        .column('documentId')
-        .doUpdateSet(eb => ({
-          fields: eb.ref('excluded.fields').$castTo<string>(),
-        })),
+      conflict.column('documentId').doUpdateSet(eb => ({
+        fields: eb.ref('excluded.fields').$castTo<string>(),
+      })),
     )
     .execute();
 

@@ -110,6 +110,20 @@ export async function actionsIn(reader: Pick<Account, 'get'>, id: string) {
   return events.map(({ action }) => action);
 }
 
+export async function statesIn(reader: Pick<Account, 'get'>, id: string) {
+  const { recipients } = await readDocument(reader, id);
+  return recipients.map(({ state }) => state);
+}
+
+export async function eventsIn(
+  reader: Pick<Account, 'get'>,
+  id: string,
+  action: string,
+) {
+  const { events } = await readDocument(reader, id);
+  return events.filter(event => event.action === action);
+}
+
 export function untilCompleted(owner: Account, id: string) {
   return waitUntil('the document to be completed', async () => {
     const document = await readDocument(owner, id);

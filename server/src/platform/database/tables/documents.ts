@@ -88,7 +88,7 @@ export interface RecipientRow {
   authType: AuthType;
   accessCodeHash: string | null;
   state: RecipientState;
-  /** Stays until the recipient gets in or is reassigned. */
+  /** What the sender should look into. Getting in or reassigning clears it. */
   problem: Recipient['problem'];
   declineReason: string | null;
   /** Raising it voids the recipient's link and signing sessions. */
