@@ -5,10 +5,10 @@ import { withConnection } from '../server/src/platform/database/withConnection';
 
 const NO_SUCH_DATABASE = '3D000';
 
-/** DATABASE_URL, or else the local server as the current user. */
-export function devDatabaseUrl(): string {
+/** DATABASE_URL, or else this database on the local server, as the current user. */
+export function devDatabaseUrl(localName = 'postgres'): string {
   const url = new URL(
-    process.env.DATABASE_URL || 'postgres://127.0.0.1/paraph_dev',
+    process.env.DATABASE_URL || `postgres://127.0.0.1/${localName}`,
   );
   // pg would take the name from $USER, which is not always set.
   url.username ||= process.env.PGUSER ?? userInfo().username;

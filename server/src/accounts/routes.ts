@@ -2,6 +2,7 @@ import {
   capabilitiesSchema,
   changePasswordSchema,
   confirmEmailSchema,
+  deleteAccountSchema,
   profileChangeSchema,
   sessionSchema,
   usageSchema,
@@ -15,6 +16,7 @@ import type { Services } from '../platform/services';
 import { changePassword } from './changePassword';
 import { changeProfile } from './changeProfile';
 import { confirmEmail, resendConfirmation } from './confirmEmail';
+import { deleteAccount } from './deleteAccount';
 import { signInRoutes } from './signInRoutes';
 import { readUsage } from './usage';
 import { readUser, toUser } from './users';
@@ -90,6 +92,22 @@ export function accountRoutes(app: App, services: Services): void {
       },
     },
     request => changePassword(services, accountCallerOf(request), request.body),
+  );
+
+  app.post(
+    '/me/delete',
+    {
+      schema: {
+        tags,
+        summary: 'Delete the account, and revoke its open requests',
+        body: deleteAccountSchema,
+        response: emptyReply,
+      },
+    },
+    async request => {
+      await deleteAccount(services, accountCallerOf(request), request.body);
+      return {};
+    },
   );
 
   app.get(

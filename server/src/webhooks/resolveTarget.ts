@@ -28,9 +28,6 @@ export async function resolveTarget(
   if (url.username || url.password) {
     throw refusedTarget('A webhook address cannot hold a name or a password.');
   }
-  if (url.protocol !== 'https:' && !config.allowsPrivateWebhooks) {
-    throw refusedTarget('A webhook address must start with https://.');
-  }
 
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const addresses = isIP(host)
@@ -41,6 +38,9 @@ export async function resolveTarget(
   }
   if (!addresses.every(isPublic) && !config.allowsPrivateWebhooks) {
     throw refusedTarget('A webhook address must be on the public internet.');
+  }
+  if (url.protocol !== 'https:' && !config.allowsPrivateWebhooks) {
+    throw refusedTarget('A webhook address must start with https://.');
   }
   return { url, addresses };
 }

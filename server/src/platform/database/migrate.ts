@@ -25,6 +25,8 @@ export async function migrate(db: Db): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error) {
-    throw new Error('The database could not be migrated.', { cause: error });
+    throw error instanceof Error
+      ? error
+      : new Error('A migration failed.', { cause: error });
   }
 }
