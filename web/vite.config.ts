@@ -2,12 +2,12 @@ import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 
 // Node loads this file and cannot read the package's TypeScript by its name.
-import { MARK } from '../domain/src/look/mark';
+import { MARK } from '../domain/src/look/mark.ts';
 import {
   darkPalette,
   lightPalette,
   type Palette,
-} from '../domain/src/look/palette';
+} from '../domain/src/look/palette.ts';
 
 const PALETTE_MODULE = 'virtual:palette.css';
 

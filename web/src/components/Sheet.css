@@ -23,6 +23,7 @@
   flex-direction: column;
   width: 100%;
   max-height: 100%;
+  border-top-width: 1px;
   border-radius: 16px 16px 0 0;
   background: var(--surface);
   animation: sheet-rise 0.2s ease-out;

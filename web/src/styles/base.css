@@ -28,6 +28,8 @@
       500 var(--text-16) / 1.5 'Manrope Variable',
       system-ui,
       sans-serif;
+    /* Manrope would turn "section 7(c)" into "section 7©". */
+    font-variant-ligatures: no-common-ligatures;
     overflow-wrap: anywhere;
     -webkit-tap-highlight-color: transparent;
     text-size-adjust: 100%;

@@ -1,4 +1,4 @@
-import { mdiChevronDown, mdiDrawPen, mdiTrashCanOutline } from '@mdi/js';
+import { mdiChevronDown, mdiFountainPenTip, mdiTrashCanOutline } from '@mdi/js';
 import { MAX_FIELD_TEXT_LENGTH } from '@paraph/domain/limits';
 import { FIELD_TEXT } from '@paraph/domain/rules/fieldText';
 import { isFilled, valueOf } from '@paraph/domain/rules/walkthroughSelectors';
@@ -32,7 +32,7 @@ function SignatureControl({ signing, field }: ControlProps): ReactElement {
       <Button
         ref={signing.controlRef}
         className='walk-control'
-        icon={mdiDrawPen}
+        icon={mdiFountainPenTip}
         onClick={() => signing.press(field)}>
         {field.type === 'signature' ? 'Sign here' : 'Initial here'}
       </Button>
@@ -41,14 +41,14 @@ function SignatureControl({ signing, field }: ControlProps): ReactElement {
 
   return (
     <div className='walk-signed'>
-      <Button variant='secondary' onClick={() => signing.openPad(field)}>
-        Change
-      </Button>
       <IconButton
         label={`Remove ${field.type}`}
         icon={mdiTrashCanOutline}
         onClick={() => signing.unsign(field)}
       />
+      <Button variant='secondary' onClick={() => signing.openPad(field)}>
+        Change
+      </Button>
     </div>
   );
 }

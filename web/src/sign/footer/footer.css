@@ -76,11 +76,14 @@
   min-width: 92px;
 }
 
+/* Wide enough that one tap too many on "Sign here" does not land on Finish. */
 .walk-signed {
-  display: flex;
-  flex: none;
+  display: grid;
+  flex: 0 1 54%;
+  grid-template-columns: auto 1fr;
   align-items: center;
   gap: 4px;
+  margin-left: -8px;
 }
 
 .input.walk-checkbox {

@@ -34,6 +34,13 @@ function pointsOf({ currentTarget, nativeEvent }: PointerEvent): Point[] {
   ]);
 }
 
+/** Chromium takes a quick flourish for a fling, and swallows the next tap. */
+function preventFling(pad: HTMLElement | null): void {
+  pad?.addEventListener('touchmove', event => event.preventDefault(), {
+    passive: false,
+  });
+}
+
 export function DrawPad({
   strokes,
   hint,
@@ -54,7 +61,7 @@ export function DrawPad({
   }
 
   return (
-    <div className='draw-pad'>
+    <div ref={preventFling} className='draw-pad'>
       {strokes.length === 0 && <span aria-hidden>{hint}</span>}
       <svg
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}

@@ -2,6 +2,7 @@ import { mdiMinus, mdiPlus } from '@mdi/js';
 import { MAX_ZOOM, readableScale } from '@paraph/domain/rules/pageCamera';
 import type { PageSize } from '@paraph/domain/schemas/files';
 import {
+  type MouseEvent,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -16,11 +17,13 @@ import './Reader.css';
 import { paperOf, type PlacedBox, scrollToField } from './scrollToField';
 import { useImageWidth } from './useImageWidth';
 import { useKeepInView } from './useKeepInView';
+import { useKeepPlace } from './useKeepPlace';
 import { useNearbyPages } from './useNearbyPages';
 import { usePinch } from './usePinch';
 import { useZoom } from './useZoom';
 
 const ZOOM_STEP = 1.5;
+const DOUBLE_TAP_ZOOM = 2;
 
 export interface ReaderHandle {
   /** Goes to a field, zoomed so that the text around it can be read. */
@@ -48,6 +51,7 @@ export function Reader({
   const pinch = usePinch(zoomBy);
   const nearby = useNearbyPages(scrollerRef);
   const [columnRef, imageWidth] = useImageWidth();
+  useKeepPlace(scrollerRef);
   useKeepInView(scrollerRef, currentField);
 
   useImperativeHandle(ref, () => ({
@@ -64,6 +68,12 @@ export function Reader({
     },
   }));
 
+  function toggleZoom({ target, clientX: x, clientY: y }: MouseEvent): void {
+    if (target instanceof Element && target.matches('.page-paper')) {
+      zoomBy(zoom > 1 ? 1 / MAX_ZOOM : DOUBLE_TAP_ZOOM, { x, y });
+    }
+  }
+
   return (
     <main className='reader'>
       <div
@@ -72,6 +82,7 @@ export function Reader({
         role='region'
         aria-label='Document'
         tabIndex={0}
+        onDoubleClick={toggleZoom}
         {...pinch}>
         <div
           ref={columnRef}

@@ -2,7 +2,7 @@ import type { Box } from '@paraph/domain/schemas/fields';
 
 export type PlacedBox = Box & { page: number };
 
-/** How much of the view's height is wanted above and below a field. */
+/** How much of the view is wanted on each side of a field. */
 const CONTEXT = 0.2;
 
 export function paperOf(
@@ -26,7 +26,7 @@ export function scrollToField(scroller: HTMLElement, field: PlacedBox): void {
   const right = view.width - left - field.w * paper.width;
   const below = view.height - above - field.h * paper.height;
 
-  const showsAcross = Math.min(left, right) >= 0;
+  const showsAcross = Math.min(left, right) >= view.width * CONTEXT;
   const showsDown = Math.min(above, below) >= view.height * CONTEXT;
   scroller.scrollTo({
     left: scroller.scrollLeft + (showsAcross ? 0 : (left - right) / 2),

@@ -3,7 +3,7 @@ import { FIRST_IMAGE_WIDTH } from '@paraph/domain/signingPage';
 import { type RefCallback, useCallback, useState } from 'react';
 
 // More pixels than this make print no easier to read, only slower to load.
-const MAX_DENSITY = 2;
+const MAX_DENSITY = 1.8;
 
 /**
  * The width of image that keeps pages sharp in an element. It only grows, so

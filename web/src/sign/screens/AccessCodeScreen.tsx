@@ -18,7 +18,7 @@ export function AccessCodeScreen({
     <GatePage
       link={link}
       title='Enter your access code'
-      lead='The sender gives you this code apart from the email. Ask them if you do not have it.'>
+      lead='The sender shares this code with you separately. Ask them if you do not have it.'>
       <form
         className='stack'
         onSubmit={event => {

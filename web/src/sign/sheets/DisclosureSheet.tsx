@@ -1,4 +1,5 @@
 import { DISCLOSURE } from '@paraph/domain/rules/disclosure';
+import { disclosureSections } from '@paraph/domain/rules/disclosureSections';
 import type { Person } from '@paraph/domain/schemas/common';
 import type { ReactElement } from 'react';
 
@@ -23,15 +24,12 @@ export function DisclosureSheet({
       footer={onAgree && <Button onClick={onAgree}>Agree and start</Button>}
       onClose={onClose}>
       <div className='stack'>
-        {DISCLOSURE.text.split('\n\n').map(paragraph => {
-          const [heading, ...lines] = paragraph.split('\n');
-          return (
-            <section key={heading}>
-              <h3>{heading}</h3>
-              <p className='muted'>{lines.join(' ')}</p>
-            </section>
-          );
-        })}
+        {disclosureSections(DISCLOSURE.text).map(({ heading, body }) => (
+          <section key={heading}>
+            <h3>{heading}</h3>
+            <p className='muted'>{body}</p>
+          </section>
+        ))}
         <p className='muted'>
           The sender is <bdi>{sender.name}</bdi>,{' '}
           <a className='link' href={`mailto:${sender.email}`}>
