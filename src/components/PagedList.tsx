@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -46,6 +53,8 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = usePullToRefresh(startOver);
   const hasFailed = pages.error !== undefined && !pages.isFetching;
   const onEndReached = useNextPage(pages);
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
 
   const placeholder = hasFailed ? (
     <ErrorState error={pages.error} onRetry={startOver} />
@@ -70,6 +79,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={list}
+      testID='paged-list'
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}

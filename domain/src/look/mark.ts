@@ -6,5 +6,5 @@ export const MARK = {
   /** The side of the square that the path is drawn in, with y down. */
   size: 64,
   strokeWidth: 4,
-  path: 'M15 22 C20 10 48 5 49 19 C50 29 38 34 30 32 M33 18 C30 28 27 39 22 49 C18 57 8 56 9 50 C10 42 29 42 38 45 C45 48 40 56 35 53 C30 49 44 42 56 44',
+  path: 'M17 21 C23 9 50 6 50 20 C50 29 41 34 30 33 M34 18 C31 28 28 38 23 48 C19 56 8 57 9 50 C10 43 22 43 32 46 C41 49 49 49 55 43',
 };

@@ -74,9 +74,11 @@ function passes(
   now: Date,
 ): boolean {
   const { group, statuses, recipient, sender } = filter;
+  const phase = phaseOf(document, now);
+  const status = phase === 'finalising' ? 'in_progress' : phase;
   return (
     (!group || isInGroup(document, group, now)) &&
-    (!statuses?.length || statuses.includes(document.status)) &&
+    (!statuses?.length || statuses.includes(status)) &&
     isInRange(document, filter, now) &&
     (!recipient || includesPerson(document.recipients, recipient)) &&
     (!sender || includesPerson([document.sender], sender))
@@ -97,11 +99,11 @@ export function findOnPhone(
     return new Fuse(passing, options).search(search).map(({ item }) => item);
   }
 
-  // A draft has no expiry, and sorts as if it expired last.
-  const timeOf = (row: DocumentSummary): number => {
-    const time = row[SORT_KEYS[filter.sort]];
-    return time ? Date.parse(time) : Number.MAX_SAFE_INTEGER;
-  };
+  // A draft has no expiry, and comes last in both directions.
   const sign = filter.direction === 'asc' ? 1 : -1;
-  return passing.sort((a, b) => sign * (timeOf(a) - timeOf(b)));
+  const rankOf = (row: DocumentSummary): number => {
+    const time = row[SORT_KEYS[filter.sort]];
+    return time ? sign * Date.parse(time) : Number.MAX_SAFE_INTEGER;
+  };
+  return passing.sort((a, b) => rankOf(a) - rankOf(b));
 }
