@@ -1,17 +1,9 @@
-import {
-  type Area,
-  cutOut,
-  inSameColumn,
-  inSameRow,
-  isBetween,
-  widthOf,
-} from './area';
+import { type Area, cutOut, inSameColumn, isBetween, widthOf } from './area';
 import type { Rules } from './readRules';
 import type { PageText, Phrase } from './readText';
 
+export const TOUCHING = 3;
 const MIN_WIDTH = 15;
-const MAX_BLANKS = 500;
-const TOUCHING = 3;
 // How far above a rule text may be and still count as written on it.
 const ON_RULE = 10;
 const PROMPT_ON_RULE = 20;
@@ -25,39 +17,47 @@ export interface Layout extends PageText {
 /** An empty stretch of line. Its top is where the next thing above it ends. */
 export interface Blank extends Area {
   kind: 'leader' | 'rule' | 'cell' | 'space';
+  /** It is only the room that text leaves on a rule or in a cell. */
+  isLeftover?: boolean;
 }
 
-export function isPrompt({ text }: Pick<Phrase, 'text'>): boolean {
+export function isPrompt({ text }: Phrase): boolean {
   return /[:：]$/.test(text);
 }
 
-/** From the top down. */
+/** The leaders and rules that are no part of a box, from the top down. */
 export function findBlanks(layout: Layout): Blank[] {
-  const leaders = layout.leaders.map(({ left, right, top, bottom }): Blank => ({
+  const { leaders, rules } = layout;
+  const typed = leaders.map(({ left, right, top, bottom }): Blank => ({
     left,
     right,
     top,
     bottom: bottom + 1,
     kind: 'leader',
   }));
-  const ruled = layout.rules.across
-    .flatMap(rule => splitIntoCells(rule, layout.rules.upright))
-    .filter(piece => !holdsLeader(piece, layout))
-    .flatMap(piece =>
-      cutOut(
-        piece,
-        layout.phrases.filter(phrase => isOn(piece, phrase)),
-      ),
-    );
+  const drawn = rules.across
+    .filter(rule => uprightsTouching(rule, rules).length === 0)
+    .filter(rule => !leaders.some(leader => isOn(rule, leader, ON_RULE)))
+    .flatMap(rule => roomOn({ ...rule, kind: 'rule' }, layout.phrases));
 
-  return [...leaders, ...ruled]
-    .filter(blank => widthOf(blank) >= MIN_WIDTH)
-    .sort((a, b) => a.bottom - b.bottom)
-    .slice(-MAX_BLANKS)
-    .map(blank => ({
-      ...blank,
-      top: ceilingOver(blank, everythingOn(layout)),
-    }));
+  return withCeilings([...typed, ...drawn], layout).sort(
+    (a, b) => a.bottom - b.bottom,
+  );
+}
+
+/** The stretches of a line that have no text on them. */
+export function roomOn(line: Blank, phrases: Phrase[]): Blank[] {
+  const text = phrases.filter(phrase =>
+    isOn(line, phrase, isPrompt(phrase) ? PROMPT_ON_RULE : ON_RULE),
+  );
+  return cutOut({ ...line, isLeftover: text.length > 0 }, text).filter(
+    piece => widthOf(piece) >= MIN_WIDTH,
+  );
+}
+
+export function withCeilings(blanks: Blank[], layout: Layout): Blank[] {
+  const things = everythingOn(layout);
+  return blanks.map(blank => ({ ...blank, top: ceilingOver(blank, things) }));
 }
 
 export function everythingOn({ phrases, leaders, rules }: Layout): Area[] {
@@ -68,42 +68,22 @@ export function ceilingOver(area: Area, things: Area[]): number {
   return things
     .filter(
       thing =>
-        thing.bottom < area.bottom - TOUCHING && inSameColumn(thing, area),
+        thing.bottom < area.bottom - 2 * TOUCHING && inSameColumn(thing, area),
     )
     .reduce((lowest, thing) => Math.max(lowest, thing.bottom), 0);
 }
 
-function splitIntoCells(rule: Area, uprights: Area[]): Blank[] {
-  const touching = uprights.filter(
-    upright =>
-      isBetween(upright.left, rule.left - TOUCHING, rule.right + TOUCHING) &&
-      isBetween(rule.bottom, upright.top - TOUCHING, upright.bottom + TOUCHING),
-  );
-  const walls = touching.filter(upright => upright.top < rule.top - TOUCHING);
-  if (walls.length > 0) {
-    return cutOut({ ...rule, kind: 'cell' }, walls);
-  }
-  // Nobody writes on the top edge of a box.
-  return touching.length > 0 ? [] : [{ ...rule, kind: 'rule' }];
-}
-
-/** Where a leader is underlined or in a cell, the leader is the place to write. */
-function holdsLeader(piece: Blank, { leaders, rules }: Layout): boolean {
-  const top =
-    piece.kind === 'cell'
-      ? ceilingOver(piece, rules.across)
-      : piece.bottom - ON_RULE;
-  return leaders.some(
-    leader =>
-      inSameColumn(leader, piece) &&
-      (inSameRow(leader, piece) || isBetween(leader.bottom, top, piece.bottom)),
+export function uprightsTouching(rule: Area, { upright }: Rules): Area[] {
+  return upright.filter(
+    ({ left, top, bottom }) =>
+      isBetween(left, rule.left - TOUCHING, rule.right + TOUCHING) &&
+      isBetween(rule.bottom, top - TOUCHING, bottom + TOUCHING),
   );
 }
 
-function isOn(rule: Area, phrase: Phrase): boolean {
-  const reach = isPrompt(phrase) ? PROMPT_ON_RULE : ON_RULE;
+function isOn(rule: Area, text: Area, reach: number): boolean {
   return (
-    inSameColumn(rule, phrase) &&
-    isBetween(rule.bottom, phrase.top + 1, phrase.bottom + reach)
+    inSameColumn(rule, text) &&
+    isBetween(rule.bottom, text.top + 1, text.bottom + reach)
   );
 }

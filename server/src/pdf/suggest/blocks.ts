@@ -5,7 +5,7 @@ import type { Spot } from './spot';
 import { looksLikeName, meaningOf, partyIn } from './vocabulary';
 
 // How far a line may be from the rest of its block.
-const REACH_DOWN = 160;
+const REACH_DOWN = 220;
 const REACH_UP = 75;
 const LABEL_WIDTH = 90;
 
@@ -28,36 +28,53 @@ export function findBlocks(spots: Spot[]): Block[] {
       block => !block.spots.some(other => asksTheSame(other, spot)),
     );
     const block =
+      (spot.type === 'date'
+        ? inRow(
+            spot,
+            open.filter(
+              ({ signature }) =>
+                inSameRow(signature, spot) && signature.left < spot.left,
+            ),
+          )
+        : undefined) ??
       inColumn(
         spot,
-        open.filter(({ signature }) => inSameColumn(signature, spot)),
+        open.filter(({ signature }) => linesUp(signature, spot)),
       ) ??
       inRow(spot, open) ??
       inColumn(
         spot,
-        open.filter(({ spots }) =>
-          spots.some(other => inSameColumn(other, spot)),
-        ),
+        open.filter(({ spots }) => spots.some(other => linesUp(other, spot))),
       );
     block?.spots.push(spot);
   }
   return blocks;
 }
 
+function linesUp(a: Spot, b: Spot): boolean {
+  const withLabel = (spot: Spot): Area => ({
+    ...spot,
+    left: Math.min(spot.left, spot.labelLeft ?? spot.left),
+  });
+  return inSameColumn(withLabel(a), withLabel(b));
+}
+
 function asksTheSame(a: Spot, b: Spot): boolean {
   return a.type === b.type && (a.type !== 'text' || a.label === b.label);
 }
 
-/** Lines mostly follow their signature, so one below must be clearly nearer. */
 function inColumn(spot: Spot, blocks: Block[]): Block | undefined {
   const drop = ({ spots, signature }: Block): number =>
     signature.bottom > spot.bottom
       ? spot.bottom - signature.bottom
       : spot.bottom - Math.max(...spots.map(other => other.bottom));
 
+  // Lines mostly follow their signature, and a date nearly always does.
+  const penalty = spot.type === 'date' ? REACH_DOWN : 6;
+
   return nearest(
     blocks.filter(block => isBetween(drop(block), -REACH_UP, REACH_DOWN)),
-    block => (drop(block) < 0 ? 6 - drop(block) : drop(block)),
+    block => (drop(block) < 0 ? penalty - drop(block) : drop(block)),
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Area, inSameColumn, inSameRow, isBetween, widthOf } from './area';
+import { inSameColumn, inSameRow, isBetween, widthOf } from './area';
 import { type Blank, isPrompt, type Layout } from './blanks';
 import {
   ADJACENT,
@@ -10,6 +10,7 @@ import {
 import type { Phrase } from './readText';
 import { looksLikeName, type Meaning, meaningOf } from './vocabulary';
 
+const MAX_BLANKS = 400;
 const CLOSE_LABEL_GAP = 40;
 const CAPTION_MARGIN = 8;
 // A longer rule divides the page, unless a label plainly says otherwise.
@@ -19,39 +20,51 @@ export interface LabelledBlank extends Blank {
   label: Phrase;
   /** `signer` is a printed name under a line. */
   meaning: Meaning | 'signer';
+  /** The party that heads its row or column in a table. */
+  owner?: string;
 }
 
 /** Finds what each blank is for, by the words around it. Others are left out. */
 export function labelBlanks(blanks: Blank[], layout: Layout): LabelledBlank[] {
-  const open = blanks.filter(blank => !isInSentence(blank, layout));
+  const open = blanks
+    .slice(-MAX_BLANKS)
+    .filter(blank => !isInSentence(blank, layout));
 
   // A label just before a blank is the surest, and then belongs to no other.
-  const prompted = new Map(
-    open.map(blank => [blank, byCloseLabel(blank, blanks, layout)]),
+  const prompted = open.map(blank =>
+    withLabel(blank, closeLabel(blank, blanks, layout)).filter(isDefinite),
   );
-  const labelled = [...prompted.values()].flat();
-  const isFree = (phrase: Phrase): boolean =>
-    !labelled.some(
-      ({ label }) => inSameRow(label, phrase) && inSameColumn(label, phrase),
-    );
+  const labelled = prompted.flat();
+  const ifFree = (phrase?: Phrase): Phrase | undefined =>
+    labelled.some(
+      ({ label }) =>
+        phrase && inSameRow(label, phrase) && inSameColumn(label, phrase),
+    )
+      ? undefined
+      : phrase;
 
-  for (const blank of open.filter(blank => !prompted.get(blank)?.length)) {
-    const before = textBefore(blank, layout);
-    const ownBefore = before && isNextTo(before, blank, blanks) ? [before] : [];
-    const captions =
-      blank.kind === 'cell' ? [] : captionsUnder(blank, layout).filter(isFree);
-    const around = [
-      textAfter(blank, layout),
-      ...ownBefore,
-      textOver(blank, layout.phrases),
-    ]
-      .filter(phrase => phrase !== undefined)
-      .filter(isFree);
+  for (const blank of open.filter(
+    ({ isLeftover }, index) => !isLeftover && !prompted[index]?.length,
+  )) {
+    const close = closeLabel(blank, blanks, layout);
+    const asksForMore = close && isPrompt(close) && !meaningOf(close.text);
+    const captions = captionsUnder(blank, layout).filter(ifFree);
+    const over = close ? undefined : ifFree(textOver(blank, layout.phrases));
 
     const readings = [
-      byCaptions(blank, captions),
-      ...around.map(phrase => withLabel(blank, phrase)),
-      byTable(blank, before, labelled),
+      over && isPrompt(over) && captions.every(isPrompt)
+        ? withLabel(blank, over)
+        : [],
+      byCaptions(
+        blank,
+        asksForMore
+          ? captions.filter(({ left }) => left >= blank.left)
+          : captions,
+      ),
+      withLabel(blank, ifFree(textAfter(blank, layout))),
+      withLabel(blank, ifFree(ownLabel(blank, blanks, layout))),
+      bySharedLabel(blank, labelled, layout),
+      withLabel(blank, over).filter(isDefinite),
     ].filter(reading => reading.length > 0);
     labelled.push(
       ...(readings.find(reading => reading.some(isDefinite)) ??
@@ -66,20 +79,27 @@ export function isDefinite({ meaning }: LabelledBlank): boolean {
   return meaning !== 'party' && meaning !== 'signer';
 }
 
-function withLabel(blank: Blank, label: Phrase): LabelledBlank[] {
-  const meaning = meaningOf(label.text);
+export function withLabel(blank: Blank, label?: Phrase): LabelledBlank[] {
+  const meaning = label && !isAnswered(label) && meaningOf(label.text);
+  if (!meaning) {
+    return [];
+  }
   const isDivider =
     blank.kind === 'rule' &&
     widthOf(blank) > MAX_RULE_WIDTH &&
     !isPrompt(label);
-  return meaning && !isDivider && !isAnswered(label)
-    ? [{ ...blank, label, meaning }]
-    : [];
+  return isDivider ? [] : [{ ...blank, label, meaning }];
 }
 
-/** Like "Name: Example Tenant". */
+/** Like "Name: Example Tenant", or a placeholder like "[Name]". */
 function isAnswered(label: Phrase): boolean {
-  return /[:：]\s*[\p{L}\p{N}[{/]{2}/u.test(label.text) && !isPrompt(label);
+  const { text } = label;
+  const isPlaceholder =
+    /^[[{]|[\]}]$/.test(text) && !/^\[(signature|sign here)/i.test(text);
+  return (
+    !isPrompt(label) &&
+    (isPlaceholder || /[:：]\s*[\p{L}\p{N}/]{2}/u.test(text))
+  );
 }
 
 function isInSentence(blank: Blank, layout: Layout): boolean {
@@ -92,89 +112,79 @@ function isInSentence(blank: Blank, layout: Layout): boolean {
   return followsWords || (/^[\p{Ll},;.\d]/u.test(after) && !meaningOf(after));
 }
 
-function isNextTo(label: Area, blank: Blank, blanks: Blank[]): boolean {
-  return !blanks.some(
-    other =>
-      other !== blank &&
-      inSameRow(other, blank) &&
-      isBetween(other.left, label.right - 2, blank.left) &&
-      !isRestOfLabelCell(other, label, blanks),
-  );
-}
-
-/** The room beside a label in its own cell, where the next cell is the one to fill. */
-function isRestOfLabelCell(
-  blank: Blank,
-  label: Area,
-  blanks: Blank[],
-): boolean {
-  return (
-    blank.kind === 'cell' &&
-    blank.left <= label.right &&
-    blanks.some(
-      next =>
-        next.kind === 'cell' &&
-        inSameRow(next, blank) &&
-        isBetween(next.left - blank.right, 0, 3) &&
-        widthOf(next) > Math.min(widthOf(blank), 100),
-    )
-  );
-}
-
-function byCloseLabel(
+/** The text before a blank, unless another blank or an answer follows it first. */
+function ownLabel(
   blank: Blank,
   blanks: Blank[],
   layout: Layout,
-): LabelledBlank[] {
+): Phrase | undefined {
   const label = textBefore(blank, layout);
-  const isClose =
+  const isTaken =
     label &&
-    isNextTo(label, blank, blanks) &&
-    !isRestOfLabelCell(blank, label, blanks) &&
-    (isPrompt(label) ||
-      blank.kind === 'cell' ||
-      blank.left - label.right <= CLOSE_LABEL_GAP);
-  return isClose ? withLabel(blank, label).filter(isDefinite) : [];
+    (isFilled(blank, label, layout) ||
+      blanks.some(
+        other =>
+          other !== blank &&
+          inSameRow(other, blank) &&
+          isBetween(other.left, label.right - 2, blank.left),
+      ));
+  return isTaken ? undefined : label;
+}
+
+function closeLabel(
+  blank: Blank,
+  blanks: Blank[],
+  layout: Layout,
+): Phrase | undefined {
+  const label = ownLabel(blank, blanks, layout);
+  return label &&
+    (isPrompt(label) || blank.left - label.right <= CLOSE_LABEL_GAP)
+    ? label
+    : undefined;
+}
+
+function isFilled(blank: Blank, label: Phrase, { phrases }: Layout): boolean {
+  return phrases.some(
+    phrase =>
+      inSameRow(phrase, label) &&
+      isBetween(phrase.left, blank.left, blank.right - ADJACENT),
+  );
 }
 
 function byCaptions(blank: Blank, captions: Phrase[]): LabelledBlank[] {
-  return captions.flatMap((caption, index): LabelledBlank[] => {
+  const parts = captions.flatMap((caption, index): LabelledBlank[] => {
     const next = captions[index + 1];
     const part = {
       ...blank,
       left: index === 0 ? blank.left : caption.left,
       right: next ? next.left - CAPTION_MARGIN : blank.right,
     };
-    // "[Name]" stands for the signer's printed name, and does not ask for it.
-    const isPrinted =
-      isAnswered(caption) || /^\[(?!.*(sign|date|print))/i.test(caption.text);
-    const reading = isPrinted ? [] : withLabel(part, caption);
+    const reading = withLabel(part, caption);
     const namesSigner =
-      looksLikeName(caption.text) && widthOf(part) <= MAX_RULE_WIDTH;
+      looksLikeName(caption.text.replace(/^(by|(print(ed)? )?name):/i, '')) &&
+      widthOf(blank) <= MAX_RULE_WIDTH;
     return reading.length === 0 && namesSigner
       ? [{ ...part, label: caption, meaning: 'signer' }]
       : reading;
   });
+  // Among words that mean nothing to us, "Tenant" is only part of a sentence.
+  return parts.length === captions.length ? parts : parts.filter(isDefinite);
 }
 
-/** In a table, one label serves a whole row or a whole column. */
-function byTable(
+/** One label may serve several like blanks in its row, one for each party. */
+function bySharedLabel(
   blank: Blank,
-  before: Phrase | undefined,
   labelled: LabelledBlank[],
+  layout: Layout,
 ): LabelledBlank[] {
-  const inColumn = labelled.find(
-    other =>
-      blank.kind === 'cell' &&
-      Math.abs(other.bottom - blank.top) < 2 &&
-      inSameColumn(other.label, blank),
-  );
-  const inRow = labelled.find(
+  const label = textBefore(blank, layout);
+  const isShared = labelled.some(
     other =>
       inSameRow(other, blank) &&
-      other.label.text === before?.text &&
+      other.label.text === label?.text &&
       isBetween(widthOf(blank) / widthOf(other), 0.7, 1.4),
   );
-  const model = inColumn ?? inRow;
-  return model ? [{ ...model, ...blank }] : [];
+  return label && isShared && !isFilled(blank, label, layout)
+    ? withLabel(blank, label)
+    : [];
 }

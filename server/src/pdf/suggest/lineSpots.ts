@@ -12,6 +12,7 @@ import {
 } from './area';
 import { findBlanks, type Layout } from './blanks';
 import { labelBlanks, type LabelledBlank } from './labelBlanks';
+import { labelCells } from './labelCells';
 import type { Spot } from './spot';
 import { findUnruledBlanks } from './unruledBlanks';
 import { invitesSigning, partyIn } from './vocabulary';
@@ -21,8 +22,8 @@ type LineType = Exclude<FieldType, 'checkbox' | 'dropdown'>;
 // A blank narrower than `needs` is for something else. The rest bound the field.
 const SIZES = {
   signature: {
-    needs: 55,
-    minWidth: 55,
+    needs: 40,
+    minWidth: 70,
     maxWidth: 300,
     minHeight: 18,
     maxHeight: 32,
@@ -63,7 +64,11 @@ const ROOM_TO_SIGN = 16;
 
 /** The signature, initials, name, date and title lines of a page. */
 export function findLineSpots(layout: Layout): Spot[] {
-  const ruled = labelBlanks(findBlanks(layout), layout);
+  const lines = labelBlanks(findBlanks(layout), layout);
+  const cells = labelCells(layout).filter(
+    cell => !lines.some(line => line.label === cell.label),
+  );
+  const ruled = [...lines, ...cells];
   const blanks = [...ruled, ...findUnruledBlanks(layout, ruled)];
 
   return blanks.flatMap(blank => {
@@ -100,7 +105,7 @@ function typeOf(
       : undefined;
   }
   if (isNear('signature')) {
-    return 'name';
+    return 'text';
   }
   // At the head of a form, "Client" and "Date" only ask for a name and a day.
   const endsPage =
@@ -136,6 +141,13 @@ function toSpot(blank: LabelledBlank, type: LineType): Spot {
         : '',
     options: [],
     required: type !== 'text',
-    owner: blank.meaning === 'signer' ? text.toLowerCase() : partyIn(text),
+    owner:
+      blank.meaning === 'signer'
+        ? text.toLowerCase()
+        : partyIn(`${text} ${blank.owner ?? ''}`),
+    labelLeft:
+      blank.left - blank.label.right < SAME_BLOCK
+        ? blank.label.left
+        : undefined,
   };
 }

@@ -39,11 +39,13 @@ export function textAfter(
   blank: Blank,
   { phrases }: Layout,
 ): Phrase | undefined {
-  return phrases.find(
+  const after = phrases.find(
     phrase =>
       inSameRow(phrase, blank) &&
       isBetween(phrase.left - blank.right, -2, ADJACENT),
   );
+  // Of "(initial) I have the keys", only the bracket speaks of the blank.
+  return after && { ...after, text: after.text.replace(/^(\(.*?\)).*/, '$1') };
 }
 
 /** From left to right. One long line may have several. */

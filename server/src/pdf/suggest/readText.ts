@@ -14,7 +14,7 @@ const PHRASE_GAP = 1.5;
 const TAG = /\{\{[^{}]{1,300}\}\}/;
 // Underscores, dots or dashes to write on, and dates like __/__/____.
 const LEADER =
-  /[_＿](?: ?[/.-]? ?[_＿]){2,}|[.…·](?: ?[.…·]){4,}|…{2,}|[-–—]{6,}/;
+  /_+(?: ?[/.-] ?_+)+|[_＿]{3,}|_(?: _){2,}|[.…·](?: ?[.…·]){4,}|…{2,}|[-–—]{6,}/;
 const MARK = new RegExp(`(${TAG.source}|${LEADER.source}|\t)`);
 
 export interface Phrase extends Area {

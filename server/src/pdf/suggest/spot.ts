@@ -9,6 +9,8 @@ export interface Spot
     Pick<Suggestion, 'type' | 'source' | 'label' | 'options' | 'required'> {
   /** The words that say whose it is, such as "tenant". Often there are none. */
   owner: string;
+  /** Where its label starts, if that is close by. */
+  labelLeft?: number;
   /** Only a tag gives a number. */
   party?: number;
 }

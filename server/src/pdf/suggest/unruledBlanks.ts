@@ -1,4 +1,4 @@
-import { type Area, inSameColumn, inSameRow, widthOf } from './area';
+import { type Area, inSameColumn, inSameRow, isBetween, widthOf } from './area';
 import { ceilingOver, everythingOn, isPrompt, type Layout } from './blanks';
 import type { LabelledBlank } from './labelBlanks';
 import type { Phrase } from './readText';
@@ -28,16 +28,16 @@ export function findUnruledBlanks(
     if (!meaning || meaning === 'party' || isServed) {
       return [];
     }
-    const isWhoseSignature =
-      meaning === 'signature' && partyIn(label.text) !== '';
+    // The bare word is more likely a heading.
+    const isCaption = meaning === 'signature' && (partyIn(label.text) !== '' || /^\(\S+\)$/.test(label.text));
     const space =
       (isPrompt(label) ? spaceAfter(label, things, layout) : undefined) ??
-      (isWhoseSignature ? spaceUnder(label, things, layout) : undefined);
+      (isCaption ? spaceUnder(label, things, layout) : undefined);
     return space
       ? [
           {
             ...space,
-            top: ceilingOver(space, things),
+            top: ceilingOver({ ...space, left: label.left }, things) + GAP,
             kind: 'space',
             label,
             meaning,
@@ -53,9 +53,10 @@ function spaceAfter(
   page: Layout,
 ): Area | undefined {
   const left = label.right + GAP;
-  const obstacles = things.filter(
-    thing => inSameRow(thing, label) && thing.right > left,
-  );
+  const obstacles = [
+    ...things.filter(thing => inSameRow(thing, label)),
+    ...page.rules.upright.filter(wall => isBetween(label.bottom, wall.top, wall.bottom)),
+  ].filter(thing => thing.right > label.right);
   const right = Math.min(
     left + WIDTH,
     page.width - PAGE_MARGIN,
@@ -71,10 +72,8 @@ function spaceUnder(
   page: Layout,
 ): Area | undefined {
   const top = label.bottom + GAP;
-  const space = {
-    left: label.left,
-    right: label.left + WIDTH,
-    top,
+    const left = Math.min(label.left, page.width - PAGE_MARGIN - WIDTH);
+  const space = { left, right: left + WIDTH, top,,
     bottom: top + ROOM_UNDER_LABEL,
   };
   const isTaken = things.some(

@@ -20,7 +20,7 @@ const SIGNATURE = anyWord(
 const STARTS_SIGNATURE =
   /^(?:signature (?:of|du|de)|signed (?:by|for|on behalf)|for and on behalf of) /;
 const ONLY_SIGNATURE =
-  /^(?:by|per|x|s|sign|signed|seal|(?:accepted|agreed|approved|authori[sz]ed|acknowledged|witnessed)(?: and \w+)?(?: to)? by)$/;
+  /^(?:by|per|sign|signed|seal|(?:accepted|agreed|approved|authori[sz]ed|acknowledged|witnessed)(?: and \w+)?(?: to)? by)$/;
 const NOT_SIGNATURE = anyWord(
   '^\\d+ signature$|page|follows?|^name of|^title of|is|are|will|shall|may',
 );
@@ -62,7 +62,7 @@ const PARTY = anyWord(
 
 const INVITES_SIGNING = anyWord(
   'in witness|signatures|signing below|by signing|undersigned|executed|have signed|agreed and',
-  'and agreed|accepted|sincerely|regards|yours|faithfully',
+  'and agreed|accepted|sincerely|regards|yours|faithfully|respectfully',
   'firman|conformidad|fait a|lu et approuve|unterschriften|sottoscritto|assinam|ondertekend',
 );
 
@@ -95,11 +95,14 @@ export function meaningOf(label: string): Meaning | undefined {
   ) {
     return 'signature';
   }
+  if (/^(X|\/s\/):?$/.test(label)) {
+    return 'signature';
+  }
   if (words.length > MAX_LABEL_WORDS) {
     return undefined;
   }
   if (INITIALS.test(text)) {
-    return text.includes('middle') ? 'text' : 'initials';
+    return /middle|first name/.test(text) ? 'text' : 'initials';
   }
   if (isSignature(text)) {
     return 'signature';
@@ -107,7 +110,7 @@ export function meaningOf(label: string): Meaning | undefined {
   if (NAME.test(text) && !OTHER_NAME.test(text) && !DETAIL.test(text)) {
     return 'name';
   }
-  if (NAME.test(text) || DETAIL.test(text)) {
+  if (NAME.test(text) || DETAIL.test(text) || text === 'company') {
     return 'text';
   }
   return PARTY.test(text) && words.length <= MAX_PARTY_WORDS
@@ -158,14 +161,15 @@ export function isFalseFriend(label: string, pageText: string): boolean {
   );
 }
 
-/** Like "Example Tenant", "[Company Name]" or "Name: A. Tenant, Director". */
+/** Like "Example Tenant", "[Company Name]" or "A. Tenant, Director". */
 export function looksLikeName(text: string): boolean {
   const words =
     text
       .replace(/\b(?:of|and|for|de|van|von|der|la)\b/g, '')
       .match(/[\p{L}\p{N}][\p{L}\p{N}'’]*/gu) ?? [];
   return (
-    (words.length > 1 || text.startsWith('[')) &&
+    (words.length > 1 || text.includes('[')) &&
+    !/:./.test(text) &&
     words.length <= MAX_LABEL_WORDS &&
     words.every(word => /^\p{Lu}/u.test(word))
   );

@@ -1,0 +1,132 @@
+import { type Area, cutOut, inSameColumn, isBetween, widthOf } from './area';
+import {
+  ceilingOver,
+  isPrompt,
+  type Layout,
+  roomOn,
+  TOUCHING,
+  uprightsTouching,
+  withCeilings,
+} from './blanks';
+import {
+  isDefinite,
+  labelBlanks,
+  type LabelledBlank,
+  withLabel,
+} from './labelBlanks';
+import type { Phrase } from './readText';
+import { partyIn } from './vocabulary';
+
+// A page with more than this is a table of figures.
+const MAX_CELLS = 400;
+const MIN_CELL_WIDTH = 8;
+
+interface Cell extends Phrase {
+  phrases: Phrase[];
+}
+
+/** Finds what the cells of tables and boxed forms are for. */
+export function labelCells(layout: Layout): LabelledBlank[] {
+  const cells = findCells(layout);
+  const empty = cells
+    .filter(cell => !cell.text)
+    .flatMap(cell => labelEmptyCell(cell, cells));
+
+  // A label with no other cell for its answer leaves room for it in its own.
+  const selfContained = cells.filter(cell => {
+    const next = cells.find(other => isBeside(cell, other));
+    const isAnswered =
+      next?.text && !asksForSomething(next) && cell.phrases.length === 1;
+    return (
+      cell.text && !isAnswered && !empty.some(({ label }) => label === cell)
+    );
+  });
+  return [
+    ...empty,
+    ...selfContained.flatMap(cell => labelRoomIn(cell, layout)),
+  ];
+}
+
+function findCells({ rules, phrases, leaders }: Layout): Cell[] {
+  const floors = rules.across.flatMap(rule => {
+    const walls = uprightsTouching(rule, rules).filter(
+      ({ top }) => top < rule.top - TOUCHING,
+    );
+    return walls.length > 0
+      ? cutOut(rule, walls).filter(floor => widthOf(floor) >= MIN_CELL_WIDTH)
+      : [];
+  });
+
+  return floors.slice(-MAX_CELLS).flatMap(floor => {
+    const area = { ...floor, top: ceilingOver(floor, rules.across) };
+    const isInside = (thing: Area): boolean =>
+      inSameColumn(thing, area) &&
+      isBetween(thing.bottom, area.top, area.bottom);
+    const inside = phrases.filter(isInside);
+    const text = inside.map(phrase => phrase.text).join(' ');
+    // Where a cell holds a leader, that is the place to write.
+    return leaders.some(isInside) ? [] : [{ ...area, text, phrases: inside }];
+  });
+}
+
+/** One label may serve a whole row or a whole column. */
+function labelEmptyCell(cell: Cell, cells: Cell[]): LabelledBlank[] {
+  const before = chainFrom(cell, cells, isBeside);
+  const above = chainFrom(cell, cells, isOver).filter(
+    heading => !cells.some(next => isBeside(heading, next) && !next.text),
+  );
+  const label =
+    before.find(
+      other =>
+        asksForSomething(other) || (isPrompt(other) && !partyIn(other.text)),
+    ) ?? above.find(asksForSomething);
+  const owner = [...before, ...above]
+    .map(({ text }) => partyIn(text))
+    .find(Boolean);
+
+  return label
+    ? withLabel({ ...cell, kind: 'cell' }, label).map(blank => ({
+        ...blank,
+        owner,
+      }))
+    : [];
+}
+
+function labelRoomIn(cell: Cell, layout: Layout): LabelledBlank[] {
+  const room = withCeilings(
+    roomOn({ ...cell, kind: 'cell' }, cell.phrases),
+    layout,
+  );
+  return labelBlanks(room, { ...layout, phrases: cell.phrases }).filter(
+    isDefinite,
+  );
+}
+
+function asksForSomething(cell: Cell): boolean {
+  return withLabel({ ...cell, kind: 'cell' }, cell).some(isDefinite);
+}
+
+/** The cells that lead up to one, nearest first. */
+function chainFrom(
+  cell: Cell,
+  cells: Cell[],
+  leadsTo: (a: Cell, b: Cell) => boolean,
+): Cell[] {
+  const previous = cells.find(other => leadsTo(other, cell));
+  return previous ? [previous, ...chainFrom(previous, cells, leadsTo)] : [];
+}
+
+function isBeside(left: Cell, right: Cell): boolean {
+  return (
+    left.bottom === right.bottom &&
+    Math.abs(right.left - left.right) <= TOUCHING
+  );
+}
+
+function isOver(upper: Cell, lower: Cell): boolean {
+  return (
+    upper.bottom === lower.top &&
+    upper.bottom < lower.bottom &&
+    Math.abs(upper.left - lower.left) <= TOUCHING
+  );
+}
