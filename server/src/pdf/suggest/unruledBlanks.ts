@@ -29,7 +29,9 @@ export function findUnruledBlanks(
       return [];
     }
     // The bare word is more likely a heading.
-    const isCaption = meaning === 'signature' && (partyIn(label.text) !== '' || /^\(\S+\)$/.test(label.text));
+    const isCaption =
+      meaning === 'signature' &&
+      (partyIn(label.text) !== '' || /^\(\S+\)$/.test(label.text));
     const space =
       (isPrompt(label) ? spaceAfter(label, things, layout) : undefined) ??
       (isCaption ? spaceUnder(label, things, layout) : undefined);
@@ -55,7 +57,9 @@ function spaceAfter(
   const left = label.right + GAP;
   const obstacles = [
     ...things.filter(thing => inSameRow(thing, label)),
-    ...page.rules.upright.filter(wall => isBetween(label.bottom, wall.top, wall.bottom)),
+    ...page.rules.upright.filter(wall =>
+      isBetween(label.bottom, wall.top, wall.bottom),
+    ),
   ].filter(thing => thing.right > label.right);
   const right = Math.min(
     left + WIDTH,
@@ -72,8 +76,11 @@ function spaceUnder(
   page: Layout,
 ): Area | undefined {
   const top = label.bottom + GAP;
-    const left = Math.min(label.left, page.width - PAGE_MARGIN - WIDTH);
-  const space = { left, right: left + WIDTH, top,,
+  const left = Math.min(label.left, page.width - PAGE_MARGIN - WIDTH);
+  const space = {
+    left,
+    right: left + WIDTH,
+    top,
     bottom: top + ROOM_UNDER_LABEL,
   };
   const isTaken = things.some(
