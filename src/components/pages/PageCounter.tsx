@@ -1,4 +1,3 @@
-import { clamp } from '@paraph/domain/rules/fieldGeometry';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,37 +7,39 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PageJumpForm } from './PageJumpForm';
+import type { PageViewer } from './usePageViewer';
 
-interface PageCounterProps {
-  page: number;
-  total: number;
-  onJump: (page: number) => void;
-}
+// Less than a screen, so that no line is skipped at the edge.
+const SCROLL_STEP = 0.8;
 
-/** A press asks for a page. Its actions turn pages for a screen reader. */
-export function PageCounter({
-  page,
-  total,
-  onJump,
-}: PageCounterProps): ReactNode {
+/** A press asks for a page. Its actions scroll the pages for a screen reader. */
+export function PageCounter({ viewer }: { viewer: PageViewer }): ReactNode {
   const { t } = useTranslation('pages');
   const [isAsking, setAsking] = useState(false);
+  const { showPage, scrollBy } = viewer;
+  const page = viewer.inView.current;
+  const total = viewer.column.frames.length;
   const position = t('pageOf', { page, total });
+  const actions = [
+    { name: 'down', run: () => scrollBy(SCROLL_STEP) },
+    { name: 'up', run: () => scrollBy(-SCROLL_STEP) },
+    { name: 'next', run: () => showPage(Math.min(page + 1, total)) },
+    { name: 'previous', run: () => showPage(Math.max(page - 1, 1)) },
+  ] as const;
 
   return (
     <>
       <Touchable
         aria-label={t('jump.title')}
         aria-valuetext={position}
-        disabled={total === 1}
-        accessibilityActions={[
-          { name: 'next', label: t('jump.next') },
-          { name: 'previous', label: t('jump.previous') },
-        ]}
+        accessibilityActions={actions.map(({ name }) => ({
+          name,
+          label: t(`jump.${name}`),
+        }))}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          onJump(clamp(page + (actionName === 'next' ? 1 : -1), 1, total))
+          actions.find(({ name }) => name === actionName)?.run()
         }
-        onPress={() => setAsking(true)}
+        onPress={() => (total > 1 ? setAsking(true) : showPage(1))}
         className='absolute right-0 top-0 justify-center px-2'>
         <View className='flex-row items-center gap-0.5 rounded-full border border-line bg-surface px-2.5 py-1'>
           <Text size={12} weight='semibold' maxFontSizeMultiplier={1.5}>
@@ -57,7 +58,7 @@ export function PageCounter({
           total={total}
           onJump={wanted => {
             setAsking(false);
-            onJump(wanted);
+            showPage(wanted);
           }}
         />
       </Sheet>

@@ -33,7 +33,7 @@ export function PageReader({
   onTap,
   children,
 }: PageReaderProps): ReactNode {
-  const { column, rig, inView, zoom, setViewport, showPage } = viewer;
+  const { column, rig, inView, zoom, setViewport } = viewer;
   const gesture = usePageGestures(viewer, drag, onTap);
 
   return (
@@ -64,11 +64,7 @@ export function PageReader({
           ))}
         </View>
       </GestureDetector>
-      <PageCounter
-        page={inView.current}
-        total={column.frames.length}
-        onJump={showPage}
-      />
+      <PageCounter viewer={viewer} />
       {children}
     </View>
   );

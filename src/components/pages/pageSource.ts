@@ -1,3 +1,5 @@
+import { PAGE_IMAGE_WIDTHS } from '@paraph/domain/rules/pageImages';
+
 export interface PageSource {
   /** `/files/{id}` for its owner, or `/documents/{id}` for any reader. */
   basePath: string;
@@ -5,7 +7,7 @@ export interface PageSource {
   bearer?: string;
 }
 
-const THUMBNAIL_PIXELS = 160;
+const [THUMBNAIL_PIXELS] = PAGE_IMAGE_WIDTHS;
 
 export function pagePdfUrl(basePath: string, page: number): string {
   return `${basePath}/pages/${page}/pdf`;

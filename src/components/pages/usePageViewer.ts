@@ -4,6 +4,7 @@ import {
   type Camera,
   carryCamera,
   centreOn,
+  keepInView,
   lookAtPage,
   type PageColumn,
   type PageFrame,
@@ -35,6 +36,7 @@ export interface ViewerMoves {
   /** Centres a box and leaves the zoom alone. */
   centreBox: (box: PageBox) => void;
   showPage: (page: number) => void;
+  scrollBy: (screens: number) => void;
   /** Stops keeping the last of these in view. */
   letGo: () => void;
 }
@@ -111,10 +113,8 @@ export function usePageViewer(
   }, [column, rig]);
 
   const moves = useMemo((): ViewerMoves => {
-    function goTo(page: number, aim: Target['aim']): void {
-      target.current = { page, aim };
+    function moveTo(to: Camera): void {
       const from = readCamera(rig);
-      const to = cameraFor(target.current, laidOut.current) ?? from;
       const distance = Math.abs(to.y / to.scale - from.y / from.scale);
       if (distance < laidOut.current.viewport.height * LONGEST_GLIDE_SCREENS) {
         scheduleOnUI(glideCamera, rig, to, setZoom);
@@ -122,6 +122,11 @@ export function usePageViewer(
         scheduleOnUI(setCamera, rig, to);
         setZoom(to.scale);
       }
+    }
+
+    function goTo(page: number, aim: Target['aim']): void {
+      target.current = { page, aim };
+      moveTo(cameraFor(target.current, laidOut.current) ?? readCamera(rig));
     }
 
     return {
@@ -134,6 +139,12 @@ export function usePageViewer(
           centreOn(shown, frame, box, rig.scale.get()),
         ),
       showPage: page => goTo(page, lookAtPage),
+      scrollBy: screens => {
+        const from = readCamera(rig);
+        const by = screens * laidOut.current.viewport.height;
+        target.current = null;
+        moveTo(keepInView(laidOut.current, { ...from, y: from.y - by }));
+      },
       letGo: () => {
         target.current = null;
       },

@@ -45,7 +45,7 @@ export function colourOf(owner: LocalRecipient | undefined): string {
   return owner ? recipientColour(owner.colourIndex) : lightPalette.muted;
 }
 
-/** The print under a field stays readable through this. */
+/** The same colour, mostly see-through. */
 export function washOf(colour: string): string {
   return `${colour}24`;
 }

@@ -1,10 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
 import { SEND_STEPS } from '../../../components/drafts/useSendFlow';
 import {
   ProgressSegments,
@@ -20,12 +18,12 @@ export const EDITOR_STEP: Steps = { step: 3, total: SEND_STEPS };
 interface DockProps {
   editor: Editor;
   isSideways: boolean;
-  onNext: () => void;
+  /** Stands beside the signers. */
+  children: ReactNode;
 }
 
-/** All that the thumb needs: the palette, the signers and Next. */
-export function Dock({ editor, isSideways, onNext }: DockProps): ReactNode {
-  const { t } = useTranslation('drafts');
+/** The palette and the signers, where the thumb is. */
+export function Dock({ editor, isSideways, children }: DockProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -53,10 +51,10 @@ export function Dock({ editor, isSideways, onNext }: DockProps): ReactNode {
         ))}
       </ScrollView>
       <View className='gap-2.5 px-4 pb-3 pt-1.5'>
-        <ProgressSegments {...EDITOR_STEP} />
+        {!isSideways && <ProgressSegments {...EDITOR_STEP} />}
         <View className='flex-row items-center gap-2'>
           <SignerChips editor={editor} />
-          <Button label={t('next')} onPress={onNext} />
+          {children}
         </View>
       </View>
     </View>

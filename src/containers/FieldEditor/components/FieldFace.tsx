@@ -11,7 +11,7 @@ import type { LocalRecipient } from '../../../reducers/drafts/types';
 import { colourOf, toolOf, washOf } from '../tools';
 import { OwnerTag } from './OwnerTag';
 
-const CAPTION_POINTS = 14;
+const CAPTION_POINTS = 13;
 const MAX_CAPTION_SIZE = 14;
 /** In letters. A narrower field has room for its owner's initials only. */
 const CAPTIONED_WIDTH = 5.5;
@@ -42,6 +42,9 @@ export function FieldFace({
 
   return (
     <>
+      {!isSuggested && (
+        <View className='absolute inset-0 bg-paper opacity-70' />
+      )}
       <View
         className={clsx(
           'absolute inset-0 flex-row items-center overflow-hidden border',

@@ -16,7 +16,7 @@ import { FLOATING_SHADOW } from '../../../styles/shadow';
 import type { FieldAction } from '../fieldActions';
 import type { FieldDrags } from '../hooks/useFieldDrags';
 
-const BUTTON_WIDTH = 66;
+const BUTTON_WIDTH = 72;
 const HEIGHT = 52;
 const GAP = 10;
 

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,10 +10,14 @@ import { Touchable } from '../../../components/Touchable';
 import type { LocalRecipient } from '../../../reducers/drafts/types';
 import type { Editor } from '../hooks/useEditor';
 
+const CHIP_WIDTH = 54;
+const MIN_NAME_WIDTH = 72;
+
 interface SignerChipProps {
   signer: LocalRecipient;
   isChosen: boolean;
   lacksSignature: boolean;
+  nameWidth: number;
   onPress: () => void;
 }
 
@@ -21,6 +25,7 @@ function SignerChip({
   signer,
   isChosen,
   lacksSignature,
+  nameWidth,
   onPress,
 }: SignerChipProps): ReactNode {
   const { t } = useTranslation('editor');
@@ -53,7 +58,8 @@ function SignerChip({
           weight='semibold'
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
-          className='max-w-32 pr-1.5'>
+          style={{ maxWidth: nameWidth }}
+          className='pr-1.5'>
           {name}
         </Text>
       )}
@@ -65,6 +71,11 @@ function SignerChip({
 export function SignerChips({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation('editor');
   const { signers, placing, problems } = editor;
+  const [rowWidth, setRowWidth] = useState(0);
+  const nameWidth = Math.max(
+    MIN_NAME_WIDTH,
+    rowWidth - signers.length * CHIP_WIDTH,
+  );
 
   if (signers.length === 0) {
     return (
@@ -77,6 +88,7 @@ export function SignerChips({ editor }: { editor: Editor }): ReactNode {
     <ScrollView
       horizontal
       role='radiogroup'
+      onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
       showsHorizontalScrollIndicator={false}
       className='flex-1'
       contentContainerClassName='gap-1.5'>
@@ -84,6 +96,7 @@ export function SignerChips({ editor }: { editor: Editor }): ReactNode {
         <SignerChip
           key={signer.id}
           signer={signer}
+          nameWidth={nameWidth}
           isChosen={signer === placing.signer}
           lacksSignature={problems.some(
             ({ recipientId }) => recipientId === signer.id,

@@ -1,6 +1,6 @@
 import type { PageSize } from '@paraph/domain/schemas/files';
 import { clsx } from 'clsx';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Editor } from '../hooks/useEditor';
@@ -18,20 +18,21 @@ export function Thumbnails({ editor, isSideways }: ThumbnailsProps): ReactNode {
   const list = useRef<FlatList<PageSize>>(null);
   const length = isSideways ? THUMBNAIL_SIZE.height : THUMBNAIL_SIZE.width;
 
-  useEffect(() => {
+  const showCurrent = useCallback(() => {
     // Not animated, or a far jump would fetch every thumbnail on the way.
     list.current?.scrollToIndex({
       index: current - 1,
       viewPosition: 0.5,
       animated: false,
     });
-  }, [current, isSideways]);
+  }, [current]);
+  useEffect(showCurrent, [showCurrent]);
 
   return (
     <View
       className={clsx(
         'border-line bg-surface',
-        isSideways ? 'border-r px-1.5' : 'border-b px-3 pb-1.5',
+        isSideways ? 'border-r px-1.5' : 'border-b pb-1.5',
       )}>
       <FlatList
         // A list cannot change its direction once it is mounted.
@@ -41,6 +42,8 @@ export function Thumbnails({ editor, isSideways }: ThumbnailsProps): ReactNode {
         horizontal={!isSideways}
         showsHorizontalScrollIndicator={false}
         showsVerticalScrollIndicator={false}
+        contentContainerClassName={isSideways ? 'pb-3' : 'px-3'}
+        onLayout={showCurrent}
         initialNumToRender={8}
         windowSize={2}
         getItemLayout={(_, index) => ({

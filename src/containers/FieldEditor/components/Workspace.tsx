@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { DraftNotice } from '../../../components/drafts/DraftNotice';
 import { useSyncLook } from '../../../components/drafts/useSyncLook';
 import { Header } from '../../../components/Header';
@@ -17,6 +18,8 @@ import { Dock } from './Dock';
 import { PropertiesSheet } from './PropertiesSheet';
 import { Stage } from './Stage';
 import { Thumbnails } from './Thumbnails';
+
+const THREE_COLUMNS_WIDTH = 660;
 
 interface WorkspaceProps {
   draft: LocalDraft;
@@ -41,11 +44,21 @@ export function Workspace({
   const { basePath, viewer, edits, problems, pointOut } = editor;
   const isSideways = width > height;
   const pageCount = draft.pages.length;
+  const hasThumbnails =
+    pageCount > 1 && (!isSideways || width >= THREE_COLUMNS_WIDTH);
 
   const prefetch = { basePath, pageCount, from: viewer.inView.current };
   usePagePrefetch(pagePdfUrl, prefetch);
   usePagePrefetch(thumbnailUrl, prefetch);
   useEffect(() => pointOut(focus), [pointOut, focus]);
+
+  const nextButton = (
+    <Button
+      compact={isSideways}
+      label={t('drafts:next')}
+      onPress={() => (problems[0] ? pointOut(problems[0]) : onDone())}
+    />
+  );
 
   return (
     <Screen ground='surface'>
@@ -62,6 +75,7 @@ export function Workspace({
           disabled={!edits.canRedo}
           onPress={edits.redo}
         />
+        {isSideways && <View className='px-2.5'>{nextButton}</View>}
       </Header>
       <OfflineBanner note={t('drafts:offline')} />
       {(draft.problem ?? draft.conflictCopyId) !== null && (
@@ -70,15 +84,13 @@ export function Workspace({
         </View>
       )}
       <View className={clsx('flex-1', isSideways && 'flex-row')}>
-        {pageCount > 1 && (
+        {hasThumbnails && (
           <Thumbnails editor={editor} isSideways={isSideways} />
         )}
         <Stage editor={editor} />
-        <Dock
-          editor={editor}
-          isSideways={isSideways}
-          onNext={() => (problems[0] ? pointOut(problems[0]) : onDone())}
-        />
+        <Dock editor={editor} isSideways={isSideways}>
+          {!isSideways && nextButton}
+        </Dock>
       </View>
       <PropertiesSheet editor={editor} />
     </Screen>

@@ -22,7 +22,7 @@ import type {
   LocalRecipient,
 } from '../../../reducers/drafts/types';
 import { signersOf } from '../signers';
-import { type Tool, typeOf } from '../tools';
+import { type Tool, toolOf, typeOf } from '../tools';
 import { type FieldDrags, useFieldDrags } from './useFieldDrags';
 import { type FieldEdits, useFieldEdits } from './useFieldEdits';
 import { type Placing, usePlacing } from './usePlacing';
@@ -58,16 +58,24 @@ export function useEditor(
   fileId: string,
   update: (patch: DraftPatch) => void,
 ): Editor {
-  const { fields, pages, recipients } = draft;
+  const { fields, pages, recipients, purpose } = draft;
   const signers = useMemo(() => signersOf(recipients), [recipients]);
   const fieldsByPage = useMemo(() => groupByPage(fields), [fields]);
   const problems = useMemo(
-    () => placementProblems({ fields, recipients, pageCount: pages.length }),
-    [fields, recipients, pages],
+    () =>
+      placementProblems({
+        recipients,
+        pageCount: pages.length,
+        // A template may leave the sender's text to be typed at each use.
+        fields: fields.filter(
+          field => purpose === 'document' || toolOf(field) !== 'senderText',
+        ),
+      }),
+    [fields, recipients, pages, purpose],
   );
   const viewer = usePageViewer(pages, NOTICE_ROOM);
   const edits = useFieldEdits(fields, edited => update({ fields: edited }));
-  const selection = useSelection(draft, edits);
+  const selection = useSelection(draft, edits, viewer);
   const placing = usePlacing(signers, edits, selection);
   const suggestions = useSuggestions({
     fileId,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
+import type { ViewerMoves } from '../../../components/pages/usePageViewer';
 import { showToast } from '../../../components/toast';
 import type { LocalDraft } from '../../../reducers/drafts/types';
 import { type FieldAction, nudgeBox } from '../fieldActions';
@@ -21,6 +22,7 @@ export interface Selection {
 export function useSelection(
   { fields, pages }: LocalDraft,
   edits: FieldEdits,
+  viewer: ViewerMoves,
 ): Selection {
   const { t } = useTranslation('editor');
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -54,8 +56,12 @@ export function useSelection(
         return repeat(field);
       case 'remove':
         return edits.remove(field.id);
-      default:
-        return edits.change(field.id, nudgeBox(field, action, page));
+      default: {
+        const box = nudgeBox(field, action, page);
+        edits.change(field.id, box);
+        // A screen reader loses a field that has left the screen.
+        viewer.centreBox({ ...box, page: field.page });
+      }
     }
   });
 
