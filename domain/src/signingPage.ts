@@ -8,8 +8,8 @@ import type { Invitation } from './schemas/signing';
 /** The id of the script element that holds the data as JSON. */
 export const PAGE_DATA_ID = 'page-data';
 
-/** The width of the image of page 1 that the HTML itself points at. */
-export const FIRST_IMAGE_WIDTH = 1200;
+/** Of the image of page 1 that the HTML points at. It is sharp on a phone. */
+export const FIRST_IMAGE_WIDTH = 800;
 
 export interface LiveLink {
   invitation: Invitation;

@@ -28,7 +28,7 @@ describe('before consent', () => {
     await reader.page.waitForLoadState('load');
 
     const pixels = await imageOf(reader, 1).evaluate(it => it.naturalWidth);
-    expect(pixels).toBe(1200);
+    expect(pixels).toBe(800);
   });
 
   it('the page loads at most 110 KB of script', async () => {

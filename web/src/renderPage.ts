@@ -1,5 +1,5 @@
 import '@fontsource-variable/manrope/wght.css';
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition } from 'react';
 import { createRoot } from 'react-dom/client';
 import 'virtual:palette.css';
 
@@ -10,5 +10,6 @@ export function renderPage(page: ReactElement): void {
   if (!root) {
     throw new Error('The page has no #root element.');
   }
-  createRoot(root).render(page);
+  // A transition yields, so the browser can paint what the HTML already holds.
+  startTransition(() => createRoot(root).render(page));
 }

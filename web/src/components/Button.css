@@ -69,10 +69,6 @@
   cursor: default;
 }
 
-.button-quiet:disabled {
-  background: none;
-}
-
 .icon-button:disabled {
   background: none;
   opacity: 0.3;

@@ -6,9 +6,7 @@
     --text-14: 0.875rem;
     --text-16: 1rem;
     --text-18: 1.125rem;
-    --text-20: 1.25rem;
     --text-26: 1.625rem;
-    --text-32: 2rem;
   }
 
   *,

@@ -3,7 +3,7 @@ import type { Size } from '@paraph/domain/rules/ink';
 import { type ReactElement, useEffect, useReducer } from 'react';
 
 import { fittingSize, measuringFont } from './fittingSize';
-import { fontStack } from './fonts';
+import { fontStack, TEXT_FAMILY } from './fonts';
 
 interface FittedTextProps {
   text: string;
@@ -37,6 +37,7 @@ export function FittedText({
           paddingInline: scaled(style.padding),
           fontFamily: fontStack(family),
           fontSize: scaled(size),
+          fontVariantLigatures: family === TEXT_FAMILY ? 'inherit' : 'normal',
           lineHeight: style.lineHeight,
           textAlign: style.align === 'left' ? 'start' : style.align,
           whiteSpace: style.wraps ? 'pre-wrap' : 'pre',

@@ -18,14 +18,6 @@
   opacity: 0.7;
 }
 
-/* Widens the target of a small field, beneath its neighbours. */
-.field-own::before {
-  content: '';
-  position: absolute;
-  z-index: -1;
-  inset: min(0px, 50% - 12px);
-}
-
 .field-own[data-prompt]::after {
   content: attr(data-prompt);
   position: absolute;

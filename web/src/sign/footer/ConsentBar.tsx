@@ -21,11 +21,11 @@ export function ConsentBar({
       <Banner message={consent.error} />
       <div className='decision'>
         <p className='muted'>
-          To go on, agree to use electronic records and signatures, as the{' '}
+          To go on, agree to use electronic records and signatures. See the{' '}
           <button type='button' className='link' onClick={onReadDisclosure}>
             e-signature disclosure
-          </button>{' '}
-          sets out.
+          </button>
+          .
         </p>
         <div className='decision-buttons'>
           <Button variant='secondary' onClick={onDecline}>

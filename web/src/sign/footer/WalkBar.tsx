@@ -1,6 +1,7 @@
 import { mdiChevronLeft } from '@mdi/js';
 import { valueProblem } from '@paraph/domain/rules/fieldValues';
 import {
+  canFinish,
   currentField,
   emptyOptionalFields,
   isFilled,
@@ -97,8 +98,8 @@ export function WalkBar({ signing, pages }: WalkBarProps): ReactElement {
             className='walk-onward'
             variant={isMissing ? 'secondary' : 'primary'}
             busy={finish.busy}
-            onClick={() => (next ? moveOn() : finish.run())}>
-            {next ? 'Next' : 'Finish'}
+            onClick={() => (canFinish(walk) ? finish.run() : moveOn())}>
+            {canFinish(walk) ? 'Finish' : 'Next'}
           </Button>
         </div>
       </div>

@@ -53,7 +53,7 @@
 }
 
 .walk-status .icon-button {
-  margin-left: -14px;
+  margin-inline: -10px 4px;
 }
 
 .walk-status .button {

@@ -82,6 +82,7 @@
 .hand {
   display: flex;
   align-items: center;
+  gap: 8px;
   min-height: 44px;
   padding: 4px 16px;
   border-radius: 12px;

@@ -67,12 +67,16 @@ interface RequestDetailsProps {
 }
 
 export function RequestDetails({
-  document: { sender, message, recipients, viewer, expiresAt },
+  document: { title, sender, message, recipients, viewer, expiresAt },
   onReadDisclosure,
   onDecline,
 }: RequestDetailsProps): ReactElement {
   return (
     <div className='request-details'>
+      <section>
+        <h2 className='eyebrow'>Document</h2>
+        <bdi>{title}</bdi>
+      </section>
       <section>
         <h2 className='eyebrow'>From</h2>
         <bdi>{sender.name}</bdi>

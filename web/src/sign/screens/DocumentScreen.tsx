@@ -122,7 +122,7 @@ export function DocumentScreen({
         />
       )}
       {sheet === 'details' && (
-        <Sheet title={document.title} onClose={closeSheet}>
+        <Sheet title='About this request' onClose={closeSheet}>
           {details}
         </Sheet>
       )}
