@@ -16,10 +16,11 @@ interface Entry {
 
 export function createMemoryFiles(): MemoryFiles {
   const entries = new Map<string, Entry>();
+  let writes = 0;
 
   function write(path: string, content: Blob): void {
     const uri = URL.createObjectURL(content);
-    entries.set(path, { content, uri, modifiedAt: performance.now() });
+    entries.set(path, { content, uri, modifiedAt: ++writes });
   }
 
   return {

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { SheetProvider } from '../components/SheetProvider';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { useDraftSync } from '../hooks/useDraftSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -17,6 +17,7 @@ import { restoreSession } from '../reducers/sessionThunks';
 import { useAppTheme } from '../styles/theme';
 import { RootStack } from './RootStack';
 import { useIncomingLinks } from './useIncomingLinks';
+import { useReturnFromHosting } from './useReturnFromHosting';
 
 /** What runs behind the screens for as long as an account is signed in. */
 function AccountUpkeep(): null {
@@ -49,6 +50,7 @@ export function Routes(): ReactNode {
   useEffect(() => void dispatch(restoreSession()), [dispatch]);
   useConnectionWatch();
   useIncomingLinks(navigation);
+  useReturnFromHosting(navigation);
 
   if (!isRestored) {
     return null;
@@ -56,9 +58,9 @@ export function Routes(): ReactNode {
   return (
     <NavigationContainer ref={navigation} theme={theme}>
       {userId && <AccountUpkeep key={userId} />}
-      <PortalProvider>
+      <SheetProvider>
         <RootStack />
-      </PortalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,9 +1,14 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, TextInput } from 'react-native';
 
 import { App } from '../../../App';
 import { createBrowserDevice } from './browserDevice';
 import '../../../global.css';
 import './preview.css';
+
+// Sheets call this, and react-native-web knows it only by its older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
 
 const { device, script } = createBrowserDevice();
 

@@ -32,7 +32,7 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 #root {
   display: flex;
@@ -42,4 +42,8 @@ input,
 textarea {
   outline: none;
   min-width: 0;
+}
+/* react-native-web paints the thumb of a switch that is on teal. */
+[role='switch'] [aria-hidden] > div > div:nth-child(2) {
+  background: white !important;
 }

@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { cleanup, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { beginSession } from '../../../src/reducers/sessionThunks';
@@ -10,6 +11,8 @@ import { createPhone } from './phone';
  * signed in on the phone before.
  */
 export async function launchApp(server, { account, ...options } = {}) {
+  await cleanup();
+  clearAllMockStorages();
   const phone = await createPhone(server, options);
   if (account) {
     const session = await account.logIn();

@@ -26,3 +26,11 @@ configure({ asyncUtilTimeout: Number(process.env.TEST_WAIT_MS ?? 30_000) });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// Jest's views have no native handles, and every sheet would warn of that.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    warn(message, ...details);
+  }
+};

@@ -1,3 +1,4 @@
+import { actionForPress } from '@paraph/domain/rules/fieldPress';
 import { formatDateSigned } from '@paraph/domain/rules/fieldText';
 import {
   type AdoptedSignature,
@@ -8,7 +9,7 @@ import {
   type WalkthroughStart,
 } from '@paraph/domain/rules/walkthrough';
 import {
-  isFilled,
+  currentField,
   signatureKindOf,
 } from '@paraph/domain/rules/walkthroughSelectors';
 import type { Field } from '@paraph/domain/schemas/documents';
@@ -54,23 +55,25 @@ export function useWalk({
 
   useEffect(() => onEntries(walk.entries), [onEntries, walk.entries]);
 
+  // Signing a field moves on to the next, and the page follows.
+  const current = currentField(walk);
+  useEffect(() => {
+    if (current) {
+      onVisit(current);
+    }
+  }, [onVisit, current]);
+
   function visit(field: Field): void {
     dispatch({ type: 'visit', fieldId: field.id });
+    // It may be the current field already, which the signer has scrolled past.
     onVisit(field);
   }
 
-  function answer(field: Field, value: string): void {
-    dispatch({ type: 'answer', fieldId: field.id, value });
-  }
-
   function press(field: Field): void {
-    const kind = signatureKindOf(field);
-    visit(field);
-    if (field.type === 'checkbox') {
-      answer(field, String(!isFilled(walk, field)));
-    } else if (kind && walk.entries.adopted[kind]) {
-      dispatch({ type: 'sign', fieldId: field.id });
-    } else if (kind) {
+    const action = actionForPress(walk, field);
+    if (action) {
+      dispatch(action);
+    } else {
       setPadField(field);
     }
   }
@@ -88,7 +91,8 @@ export function useWalk({
     padKind,
     visit,
     press,
-    answer,
+    answer: (field, value) =>
+      dispatch({ type: 'answer', fieldId: field.id, value }),
     adopt,
     unsign: field => dispatch({ type: 'unsign', fieldId: field.id }),
     openPad: setPadField,
