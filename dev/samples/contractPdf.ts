@@ -1,5 +1,12 @@
 import { layoutText, PDF, type PDFPage } from '@libpdf/core';
 
+import { resolverOf } from '../../server/src/pdf/objects';
+import {
+  contentStreamsOf,
+  unpackContent,
+} from '../../server/src/pdf/pageContent';
+import { addStream } from '../../server/src/pdf/seal/pdfObjects';
+
 const MARGIN = 72;
 const PAGE_HEIGHT = 792;
 const TEXT_WIDTH = 468;
@@ -79,8 +86,15 @@ export async function makeContractPdf({
       font: 'Times-Roman',
       size: 9,
     });
+    joinContent(pdf, page);
   }
   return pdf.save();
+}
+
+/** libpdf makes a stream for each thing drawn, where real files have one for a page. */
+function joinContent(pdf: PDF, { dict }: PDFPage): void {
+  const streams = contentStreamsOf(dict, resolverOf(pdf));
+  dict.set('Contents', addStream(pdf, unpackContent(streams)));
 }
 
 function* numberedClauses(): Generator<[string, string], never> {

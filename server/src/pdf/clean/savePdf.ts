@@ -8,8 +8,12 @@ const MISREAD = /[\u0080-\u00ff\ufffd]/;
 /** libpdf rounds to five decimals, which stretches a font whose scale is 1/2048. */
 class ExactNumber extends PdfNumber {
   override toBytes(writer: Parameters<PdfNumber['toBytes']>[0]): void {
-    writer.writeAscii(this.value.toFixed(12));
+    writer.writeAscii(this.value.toFixed(10));
   }
+}
+
+function wouldBeRounded(number: number): boolean {
+  return Math.round(number * 1e5) / 1e5 !== number;
 }
 
 /** libpdf reads names as UTF-8 and would write others back changed. */
@@ -25,7 +29,7 @@ export function hasMisreadNames(pdf: PDF): boolean {
 /** Writes every object anew, and leaves out those that nothing refers to. */
 export function savePdf(pdf: PDF): Promise<Uint8Array> {
   replaceEverywhere(pdf.getCatalog(), resolverOf(pdf), value =>
-    value instanceof PdfNumber && value.value && Math.abs(value.value) < 0.01
+    value instanceof PdfNumber && wouldBeRounded(value.value)
       ? new ExactNumber(value.value)
       : value,
   );

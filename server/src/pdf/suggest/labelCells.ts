@@ -1,4 +1,4 @@
-import { type Area, cutOut, inSameColumn, isBetween, widthOf } from './area';
+import { type Area, cutOut, isBetween, widthOf } from './area';
 import {
   ceilingOver,
   isPrompt,
@@ -60,7 +60,7 @@ function findCells({ rules, phrases, leaders }: Layout): Cell[] {
   return floors.slice(-MAX_CELLS).flatMap(floor => {
     const area = { ...floor, top: ceilingOver(floor, rules.across) };
     const isInside = (thing: Area): boolean =>
-      inSameColumn(thing, area) &&
+      isBetween((thing.left + thing.right) / 2, area.left, area.right) &&
       isBetween(thing.bottom, area.top, area.bottom);
     const inside = phrases.filter(isInside);
     const text = inside.map(phrase => phrase.text).join(' ');
