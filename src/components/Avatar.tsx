@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { monogramOf } from '../utils/monogram';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { monogramOf } from '../utils/monogram';
 
 const SIZES = {
   small: { disc: 'h-7 w-7', text: 12 },

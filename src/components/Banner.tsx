@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { type Tone, TONES } from '../styles/tones';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { type Tone, TONES } from '../styles/tones';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',

@@ -25,6 +25,7 @@ export function BareInput({
       placeholderTextColor={colours.muted}
       cursorColor={colours.ink}
       {...props}
+      // The two inputs type their refs differently; a function suits both.
       ref={(input: TextInput | null | undefined) => {
         if (ref) {
           ref.current = input ?? null;

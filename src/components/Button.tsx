@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
+import type { TextColour } from '../styles/tones';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { TextColour } from '../styles/tones';
 
 type Variant = 'primary' | 'secondary' | 'destructive' | 'plain';
 

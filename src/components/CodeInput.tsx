@@ -10,8 +10,6 @@ import { Text } from './Text';
 interface CodeInputProps extends LabelledProps {
   value: string;
   onChangeText: (code: string) => void;
-  /** Called when the last digit arrives. */
-  onComplete?: (code: string) => void;
   autoFocus?: boolean;
 }
 
@@ -22,19 +20,13 @@ export function CodeInput({
   error,
   value,
   onChangeText,
-  onComplete,
   autoFocus,
 }: CodeInputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
   const activeBox = isFocused ? Math.min(value.length, CODE_DIGITS - 1) : null;
 
-  const change = (text: string): void => {
-    const code = text.replace(/\D/g, '').slice(0, CODE_DIGITS);
-    onChangeText(code);
-    if (code.length === CODE_DIGITS && code !== value) {
-      onComplete?.(code);
-    }
-  };
+  const change = (text: string): void =>
+    onChangeText(text.replace(/\D/g, '').slice(0, CODE_DIGITS));
 
   return (
     <Labelled label={label} hint={hint} error={error}>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from './Banner';
 import { useUser } from '../hooks/useUser';
+import { Banner } from './Banner';
 
 /** Shows until the account's email is confirmed. `why` says what that opens. */
 export function ConfirmEmailBanner({ why }: { why: string }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTask } from '../hooks/useTask';
 import { Button } from './Button';
 import { FormError } from './FormError';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { useTask } from '../hooks/useTask';
 
 interface ConfirmationProps {
   body: string;

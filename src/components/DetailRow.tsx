@@ -18,7 +18,7 @@ export function DetailRow({ label, value }: DetailRowProps): ReactNode {
         selectable
         size={14}
         weight='semibold'
-        className='flex-1 text-right'>
+        className='min-w-0 flex-1 text-right'>
         {value}
       </Text>
     </View>

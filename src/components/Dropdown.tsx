@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
 
+import { FONTS } from '../styles/fonts';
+import { useColours } from '../styles/theme';
 import { Icon } from './Icon';
 import { Labelled, type LabelledProps } from './Labelled';
 import type { Option } from './option';
-import { FONTS } from '../styles/fonts';
-import { useColours } from '../styles/theme';
 
 // The library takes styles, not class names. These match `Input`.
 const styles = StyleSheet.create({

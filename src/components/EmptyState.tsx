@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type Tone, TONES } from '../styles/tones';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { type Tone, TONES } from '../styles/tones';
 
 interface EmptyStateProps {
   icon: IconName;

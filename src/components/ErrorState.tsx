@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
 import { toApiError } from '../core/http/apiError';
+import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   error: unknown;

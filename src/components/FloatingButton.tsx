@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { FLOATING_SHADOW } from '../styles/shadow';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { FLOATING_SHADOW } from '../styles/shadow';
 
 /** The "+" of a tab. The list under it needs `pb-24` to scroll clear. */
 export function FloatingButton({ label, onPress }: Action): ReactNode {

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
+import { KeyboardScrollView } from '../styles/styled';
 import { FooterContext } from './footerContext';
 import { HomeBarSpace } from './HomeBarSpace';
-import { KeyboardScrollView } from '../styles/styled';
 
 const ROOM_FOR_ERROR_LINE = 40;
 
@@ -16,7 +16,7 @@ interface FormBodyProps {
 
 /** Scrolls the focused field clear of the keyboard and the footer on it. */
 export function FormBody({
-  className = 'gap-2 p-4',
+  className = 'gap-3 p-4',
   children,
 }: FormBodyProps): ReactNode {
   const footer = useContext(FooterContext);

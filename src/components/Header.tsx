@@ -17,6 +17,8 @@ interface HeaderProps {
   onBack?: () => void;
   /** Controls at the right edge. */
   children?: ReactNode;
+  /** Controls under the title, such as a search field. */
+  below?: ReactNode;
 }
 
 export function Header({
@@ -25,6 +27,7 @@ export function Header({
   leading = 'back',
   onBack,
   children,
+  below,
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +35,9 @@ export function Header({
   const canLeave = leading === 'back' || leading === 'close';
 
   return (
-    <View className='bg-surface' style={{ paddingTop: top }}>
+    <View
+      className='border-b border-subtle bg-surface'
+      style={{ paddingTop: top }}>
       <View className='min-h-14 flex-row items-center px-1.5 py-1.5'>
         {leading === 'mark' && (
           <View className='ml-2.5 rounded-sm bg-accent p-0.5'>
@@ -67,6 +72,7 @@ export function Header({
         </View>
         {children}
       </View>
+      {below}
     </View>
   );
 }

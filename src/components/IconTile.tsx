@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { type Tone, TONES } from '../styles/tones';
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { toApiError } from '../core/http/apiError';
 import { ErrorState } from './ErrorState';
 import { ScrollBody } from './ScrollBody';
 import { ListSkeleton } from './Skeleton';
-import { toApiError } from '../core/http/apiError';
 
 const NO_LONGER_YOURS = [403, 404, 410];
 

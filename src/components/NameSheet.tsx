@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 
+import { useZodForm } from '../hooks/useZodForm';
 import { Input } from './Input';
 import { Sheet } from './Sheet';
 import { SheetForm } from './SheetForm';
-import { useZodForm } from '../hooks/useZodForm';
 
 interface NameFormProps {
   schema: ZodType<{ name: string }>;

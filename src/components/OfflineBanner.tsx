@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOnline } from '../hooks/useIsOnline';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useIsOnline } from '../hooks/useIsOnline';
 
 /** Goes under the header, and shows nothing while the server answers. */
 export function OfflineBanner({ note }: { note?: string }): ReactNode {

@@ -9,13 +9,13 @@ import {
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { toApiError } from '../core/http/apiError';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { HomeBarSpace } from './HomeBarSpace';
 import { ListSkeleton } from './Skeleton';
-import { toApiError } from '../core/http/apiError';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 /** What the list needs of an infinite query. */
 export interface Pages {

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type Tone, TONES } from '../styles/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { type Tone, TONES } from '../styles/tones';
 
 interface PillProps {
   label: string;

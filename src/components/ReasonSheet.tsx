@@ -2,10 +2,10 @@ import { reasonRequestSchema } from '@paraph/domain/schemas/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useZodForm } from '../hooks/useZodForm';
 import { Input } from './Input';
 import { Sheet } from './Sheet';
 import { SheetForm } from './SheetForm';
-import { useZodForm } from '../hooks/useZodForm';
 
 interface ReasonFormProps {
   body: string;

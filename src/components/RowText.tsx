@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
 import type { TextColour } from '../styles/tones';
+import { Text } from './Text';
 
 interface RowTextProps {
   title: string;

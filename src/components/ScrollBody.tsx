@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { HomeBarSpace } from './HomeBarSpace';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { HomeBarSpace } from './HomeBarSpace';
 
 interface ScrollBodyProps {
   onRefresh?: () => unknown;

@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,6 +12,7 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { visible } = props;
+  const isFocused = useIsFocused();
   const [isOnScreen, setOnScreen] = useState(false);
 
   const [wasVisible, setWasVisible] = useState(visible);
@@ -48,6 +50,7 @@ export function Sheet(props: SheetProps): ReactNode {
         key={timesOpened}
         {...(visible ? props : lastShown.current)}
         visible={visible}
+        isSetAside={!isFocused}
         onScreenChange={setOnScreen}
       />
     </Portal>

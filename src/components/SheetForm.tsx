@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ZodForm } from '../hooks/useZodForm';
 import { Button } from './Button';
 import { FormError } from './FormError';
 import { useSheetGuard } from './sheetGuard';
 import { Text } from './Text';
-import type { ZodForm } from '../hooks/useZodForm';
 
 interface SheetFormProps<Values> {
   form: ZodForm<Values>;
@@ -32,7 +32,7 @@ export function SheetForm<Values>({
           {intro}
         </Text>
       )}
-      <View className='gap-1'>{children}</View>
+      <View className='gap-2'>{children}</View>
       <FormError message={form.failure} />
       <Button
         variant={destructive ? 'destructive' : 'primary'}

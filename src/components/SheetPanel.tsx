@@ -15,11 +15,12 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useColours } from '../styles/theme';
 import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { SheetGuardContext } from './sheetGuard';
+import { useCoverScreens } from './SheetProvider';
 import { Text } from './Text';
-import { useColours } from '../styles/theme';
 
 const GAP_UNDER_STATUS_BAR = 16;
 
@@ -34,6 +35,8 @@ export interface SheetProps {
 }
 
 interface SheetPanelProps extends SheetProps {
+  /** A link or a notification has put another screen over the sheet's own. */
+  isSetAside: boolean;
   onScreenChange: (isOnScreen: boolean) => void;
 }
 
@@ -44,6 +47,7 @@ export function SheetPanel({
   title,
   flush = false,
   children,
+  isSetAside,
   onScreenChange,
 }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
@@ -52,6 +56,8 @@ export function SheetPanel({
   const sheet = useRef<BottomSheet>(null);
   const [hasEdits, setHasEdits] = useState(false);
   const [isAsking, setAsking] = useState(false);
+  const isInUse = visible && !isSetAside;
+  useCoverScreens(isInUse);
 
   const requestClose = useCallback(() => {
     if (hasEdits) {
@@ -70,13 +76,13 @@ export function SheetPanel({
 
   useEffect(() => {
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (visible) {
+      if (isInUse) {
         requestClose();
       }
-      return visible;
+      return isInUse;
     });
     return () => backButton.remove();
-  }, [visible, requestClose]);
+  }, [isInUse, requestClose]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -94,11 +100,11 @@ export function SheetPanel({
 
   return (
     <View
-      aria-modal={visible}
-      aria-hidden={!visible}
+      accessibilityViewIsModal={isInUse}
+      aria-hidden={!isInUse}
       onAccessibilityEscape={requestClose}
-      pointerEvents={visible ? 'auto' : 'none'}
-      className='absolute inset-0'>
+      pointerEvents={isInUse ? 'auto' : 'none'}
+      className={clsx('absolute inset-0', isSetAside && 'opacity-0')}>
       <BottomSheet
         ref={sheet}
         // By default the sheet is one element, and hides its controls on iOS.

@@ -15,7 +15,7 @@ export function Spinner({ size, colour = 'muted' }: SpinnerProps): ReactNode {
   const colours = useColours();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      accessibilityLabel={t('loading')}
       size={size}
       color={colours[colour]}
     />

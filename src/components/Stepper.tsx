@@ -38,7 +38,10 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text weight='bold' aria-live='polite' className='min-w-9 text-center'>
+      <Text
+        weight='bold'
+        accessibilityLiveRegion='polite'
+        className='min-w-9 text-center'>
         {value}
       </Text>
       <IconButton

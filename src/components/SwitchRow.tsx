@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
+import { useColours } from '../styles/theme';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
-import { useColours } from '../styles/theme';
 
 interface SwitchRowProps {
   title: string;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { FLOATING_SHADOW } from '../styles/shadow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import type { ToastTone } from './toast';
-import { FLOATING_SHADOW } from '../styles/shadow';
 
 const CLEAR_OF_TABS_AND_FOOTER = 112;
 

@@ -1,12 +1,12 @@
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 import { useMemo } from 'react';
 
-import { useUser } from './useUser';
 import {
   selectDeletedIds,
   selectUnsyncedRows,
 } from '../reducers/drafts/selectors';
 import { useAppSelector } from '../reducers/hooks';
+import { useUser } from './useUser';
 
 const everyDraft = (): boolean => true;
 

@@ -8,9 +8,9 @@ import type {
 import type { DocumentFilter } from '@paraph/domain/schemas/lists';
 import type { TagDescription } from '@reduxjs/toolkit/query';
 
+import type { ApiCall } from '../core/http/httpClient';
 import { api } from './api';
 import { BY_CURSOR, type Cursor } from './paging';
-import type { ApiCall } from '../core/http/httpClient';
 
 interface ListRequest extends DocumentFilter {
   timeZone: string;

@@ -25,7 +25,9 @@ export function formatAgo(time: Instant, now: Date = new Date()): string {
     : formatDate(time);
 }
 
-/** "in 3 days" or "2 hours ago". */
+/** "in 5 hours" or "in 60 days". Expiry is set in days, so never "months". */
 export function formatRelative(time: Instant): string {
-  return moment(time).fromNow();
+  return moment
+    .duration(moment(time).diff(moment()))
+    .humanize(true, { d: Infinity });
 }

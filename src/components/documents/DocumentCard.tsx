@@ -5,8 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { STANDING_LOOKS, standingOf } from './standing';
-import { counterpartsOf, titleOf } from './wording';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../i18n';
@@ -18,6 +16,8 @@ import { IconTile } from '../IconTile';
 import { ListCard } from '../ListCard';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
+import { STANDING_LOOKS, standingOf } from './standing';
+import { counterpartsOf, titleOf } from './wording';
 
 type Sort = DocumentFilter['sort'];
 

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 
 /** A draft need not have a title yet. */
 export function titleOf({ title }: DocumentSummary): string {
-  return title || i18n.t('documents:untitled');
+  return title || i18n.t('drafts:untitled');
 }
 
 /** "Ann", "Ann and Bo", or "Ann and 3 others". */

@@ -2,14 +2,6 @@ import type { DocumentFilter } from '@paraph/domain/schemas/lists';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountTiles } from './components/CountTiles';
-import { DashboardSkeleton } from './components/DashboardSkeleton';
-import { FirstDocumentCard } from './components/FirstDocumentCard';
-import { NextForMeCard } from './components/NextForMeCard';
-import { PinnedFilters } from './components/PinnedFilters';
-import { SectionTitle } from './components/SectionTitle';
-import { UsageCard } from './components/UsageCard';
-import { useDashboard } from './hooks/useDashboard';
 import { ConfirmEmailBanner } from '../../components/ConfirmEmailBanner';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -20,6 +12,14 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { NO_FILTER } from '../../hooks/useDocumentPages';
 import type { TabProps } from '../../routes/types';
+import { CountTiles } from './components/CountTiles';
+import { DashboardSkeleton } from './components/DashboardSkeleton';
+import { FirstDocumentCard } from './components/FirstDocumentCard';
+import { NextForMeCard } from './components/NextForMeCard';
+import { PinnedFilters } from './components/PinnedFilters';
+import { SectionTitle } from './components/SectionTitle';
+import { UsageCard } from './components/UsageCard';
+import { useDashboard } from './hooks/useDashboard';
 
 export function DashboardScreen({
   navigation,

@@ -2,15 +2,6 @@ import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheets } from './components/ActionSheets';
-import { AttentionBanners } from './components/AttentionBanners';
-import { DetailSkeleton } from './components/DetailSkeleton';
-import { Facts } from './components/Facts';
-import { History } from './components/History';
-import { RecipientList } from './components/RecipientList';
-import { SummaryCard } from './components/SummaryCard';
-import { useActions } from './hooks/useActions';
-import { type Offer, offersFor } from './offers';
 import { ActionFooter } from '../../components/ActionFooter';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -24,6 +15,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useDocumentQuery } from '../../reducers/documentsApi';
 import type { ScreenProps } from '../../routes/types';
+import { ActionSheets } from './components/ActionSheets';
+import { AttentionBanners } from './components/AttentionBanners';
+import { DetailSkeleton } from './components/DetailSkeleton';
+import { Facts } from './components/Facts';
+import { History } from './components/History';
+import { RecipientList } from './components/RecipientList';
+import { SummaryCard } from './components/SummaryCard';
+import { useActions } from './hooks/useActions';
+import { type Offer, offersFor } from './offers';
 
 interface DetailProps {
   document: DocumentDetail;

@@ -1,15 +1,7 @@
 import type { DocumentFilter } from '@paraph/domain/schemas/lists';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FilterBar } from './components/FilterBar';
-import { FilterSheet } from './components/FilterSheet';
-import { NoDocuments } from './components/NoDocuments';
-import { SortSheet } from './components/SortSheet';
-import { narrowingsOf, withoutNarrowings } from './filterWording';
-import { useDocumentList } from './hooks/useDocumentList';
-import { useFilter } from './hooks/useFilter';
 import { Caption } from '../../components/Caption';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -18,11 +10,14 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import type { TabProps } from '../../routes/types';
-
-const SCOPES: DocumentFilter['scope'][] = ['mine', 'team'];
+import { FilterSheet } from './components/FilterSheet';
+import { ListControls } from './components/ListControls';
+import { NoDocuments } from './components/NoDocuments';
+import { SortSheet } from './components/SortSheet';
+import { isNarrowed, withoutNarrowings } from './filterWording';
+import { useDocumentList } from './hooks/useDocumentList';
+import { useFilter } from './hooks/useFilter';
 
 export function DocumentsScreen({
   navigation,
@@ -33,7 +28,6 @@ export function DocumentsScreen({
   const list = useDocumentList(filter);
   const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
 
-  const isNarrowed = narrowingsOf(filter).length > 0 || !!filter.search?.trim();
   const closeSheet = (): void => setSheet(null);
   const apply = (next: DocumentFilter): void => {
     setFilter(next);
@@ -44,7 +38,16 @@ export function DocumentsScreen({
 
   return (
     <Screen>
-      <Header leading='none' title={t('title')}>
+      <Header
+        leading='none'
+        title={t('title')}
+        below={
+          <ListControls
+            filter={filter}
+            canSeeTeam={canSeeTeam}
+            onChange={setFilter}
+          />
+        }>
         <IconButton
           icon='swap-vertical'
           label={t('sort.title')}
@@ -56,28 +59,6 @@ export function DocumentsScreen({
           onPress={() => setSheet('filter')}
         />
       </Header>
-      <View className='gap-2 bg-surface px-4 pb-3'>
-        {canSeeTeam && (
-          <SegmentedControl
-            label={t('scopes.label')}
-            options={SCOPES.map(value => ({
-              value,
-              label: t(`scopes.${value}`),
-            }))}
-            value={filter.scope}
-            onChange={scope => setFilter({ ...filter, scope })}
-          />
-        )}
-        <SearchInput
-          label={t('search.label')}
-          placeholder={t('search.placeholder')}
-          value={filter.search ?? ''}
-          onChangeText={search =>
-            setFilter({ ...filter, search: search || undefined })
-          }
-        />
-        {isNarrowed && <FilterBar filter={filter} onChange={setFilter} />}
-      </View>
       <OfflineBanner />
       <PagedList
         // Another filter is another list, which starts at its top.
@@ -94,7 +75,7 @@ export function DocumentsScreen({
         }
         empty={
           <NoDocuments
-            reason={isNarrowed ? 'narrowed' : filter.scope}
+            reason={isNarrowed(filter) ? 'narrowed' : filter.scope}
             onClear={() => setFilter(withoutNarrowings(filter))}
             onStart={startDocument}
           />

@@ -57,6 +57,10 @@ export function narrowingsOf(filter: DocumentFilter): Narrowing[] {
   );
 }
 
+export function isNarrowed(filter: DocumentFilter): boolean {
+  return narrowingsOf(filter).length > 0 || !!filter.search?.trim();
+}
+
 export function withoutNarrowings({
   scope,
   sort,

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiKeyForm } from './components/ApiKeyForm';
-import { IntegrationList } from './components/IntegrationList';
-import { RemoveButton } from './components/RemoveButton';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
@@ -12,6 +9,9 @@ import {
   useRevokeApiKeyMutation,
 } from '../../reducers/integrationsApi';
 import { formatDate } from '../../utils/dates';
+import { ApiKeyForm } from './components/ApiKeyForm';
+import { IntegrationList } from './components/IntegrationList';
+import { RemoveButton } from './components/RemoveButton';
 
 export function ApiKeysScreen(): ReactNode {
   const { t } = useTranslation('integrations', { keyPrefix: 'keys' });

@@ -5,9 +5,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntegrationList } from './components/IntegrationList';
-import { RemoveButton } from './components/RemoveButton';
-import { WebhookForm } from './components/WebhookForm';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
@@ -16,6 +13,9 @@ import {
   useWebhooksQuery,
 } from '../../reducers/integrationsApi';
 import type { ScreenProps } from '../../routes/types';
+import { IntegrationList } from './components/IntegrationList';
+import { RemoveButton } from './components/RemoveButton';
+import { WebhookForm } from './components/WebhookForm';
 
 export function WebhooksScreen({
   navigation,

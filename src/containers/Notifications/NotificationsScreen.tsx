@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotificationCard } from './components/NotificationCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -16,6 +15,7 @@ import {
   useNotificationsInfiniteQuery,
 } from '../../reducers/notificationsApi';
 import { itemsOf } from '../../reducers/paging';
+import { NotificationCard } from './components/NotificationCard';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');

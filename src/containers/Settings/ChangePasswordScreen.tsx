@@ -1,12 +1,11 @@
+import { MIN_PASSWORD_LENGTH } from '@paraph/domain/limits';
 import {
   type ChangePassword,
   changePasswordSchema,
 } from '@paraph/domain/schemas/accounts';
-import { MIN_PASSWORD_LENGTH } from '@paraph/domain/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from './components/FormScreen';
 import { Input } from '../../components/Input';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -14,6 +13,7 @@ import { useUser } from '../../hooks/useUser';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useChangePasswordMutation } from '../../reducers/accountApi';
 import type { ScreenProps } from '../../routes/types';
+import { FormScreen } from './components/FormScreen';
 
 const firstPasswordSchema = changePasswordSchema.omit({
   currentPassword: true,

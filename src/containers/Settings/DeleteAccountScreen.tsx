@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormScreen } from './components/FormScreen';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconTile } from '../../components/IconTile';
 import { Input } from '../../components/Input';
@@ -15,6 +14,7 @@ import { showToast } from '../../components/toast';
 import { useUser } from '../../hooks/useUser';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useDeleteAccountMutation } from '../../reducers/accountApi';
+import { FormScreen } from './components/FormScreen';
 
 const CONSEQUENCES = [
   { name: 'revoked', icon: 'cancel', tone: 'danger' },

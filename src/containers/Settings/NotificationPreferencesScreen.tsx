@@ -2,7 +2,6 @@ import { notificationTopicSchema } from '@paraph/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPreferences } from './hooks/useNotificationPreferences';
 import { Header } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RowGroup } from '../../components/RowGroup';
@@ -11,6 +10,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNotificationPreferences } from './hooks/useNotificationPreferences';
 
 const CHANNELS = ['app', 'email'] as const;
 

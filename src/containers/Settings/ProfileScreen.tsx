@@ -2,13 +2,13 @@ import { profileChangeSchema } from '@paraph/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from './components/FormScreen';
 import { Input } from '../../components/Input';
 import { showToast } from '../../components/toast';
 import { useUser } from '../../hooks/useUser';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useChangeProfileMutation } from '../../reducers/accountApi';
 import type { ScreenProps } from '../../routes/types';
+import { FormScreen } from './components/FormScreen';
 
 export function ProfileScreen({
   navigation,

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SignOutRow } from './components/SignOutRow';
-import { ThemeRow } from './components/ThemeRow';
 import { Avatar } from '../../components/Avatar';
 import { Header } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -16,6 +14,8 @@ import { useDevice } from '../../core/device/DeviceContext';
 import { useUser } from '../../hooks/useUser';
 import { useTeamQuery } from '../../reducers/teamApi';
 import type { TabProps } from '../../routes/types';
+import { SignOutRow } from './components/SignOutRow';
+import { ThemeRow } from './components/ThemeRow';
 
 const ICONS = {
   Profile: 'account-outline',

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InvitationCard } from './components/InvitationCard';
-import { InviteFooter } from './components/InviteFooter';
-import { NoTeam } from './components/NoTeam';
-import { TeamDetails } from './components/TeamDetails';
 import { ConfirmEmailBanner } from '../../components/ConfirmEmailBanner';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
@@ -13,6 +9,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useUser } from '../../hooks/useUser';
 import { useTeamQuery } from '../../reducers/teamApi';
+import { InvitationCard } from './components/InvitationCard';
+import { InviteFooter } from './components/InviteFooter';
+import { NoTeam } from './components/NoTeam';
+import { TeamDetails } from './components/TeamDetails';
 
 export function TeamScreen(): ReactNode {
   const { t } = useTranslation(['team', 'common']);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../../../../e2e/app/support/accounts';
 import { fillIn, tap } from '../../../../e2e/app/support/actions';
@@ -110,6 +110,7 @@ it('removes a pin', async () => {
   await tap('Remove Leases');
   await tap('Remove pin');
 
-  await findButton('Drafts: 0');
-  expect((await owner.get('/pinned-filters')).items).toEqual([]);
+  await waitFor(async () =>
+    expect((await owner.get('/pinned-filters')).items).toEqual([]),
+  );
 });

@@ -7,11 +7,11 @@ import { HeroCard } from '../../../components/HeroCard';
 import { Icon } from '../../../components/Icon';
 import { Mark } from '../../../components/Mark';
 
-/** The foot of a signed page, with its "sign here" flag. */
+/** A signed page, with its "sign here" flag. */
 function SignedPage(): ReactNode {
   return (
-    <View aria-hidden className='items-center rounded-lg bg-warning-tint pb-4'>
-      <View className='w-40 gap-1.5 rounded-b-sm bg-paper px-4 pb-3 pt-3'>
+    <View aria-hidden className='items-center rounded-lg bg-warning-tint py-3'>
+      <View className='w-40 gap-1.5 rounded-sm bg-paper px-4 py-3'>
         <View className='h-1 rounded-full bg-pen opacity-10' />
         <View className='h-1 w-2/3 rounded-full bg-pen opacity-10' />
         <View className='-mb-2 pl-3'>

@@ -7,7 +7,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SectionTitle } from './SectionTitle';
 import { Chip } from '../../../components/Chip';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
@@ -18,6 +17,7 @@ import {
   useRemovePinMutation,
   useRenamePinMutation,
 } from '../../../reducers/dashboardApi';
+import { SectionTitle } from './SectionTitle';
 
 function EditablePin({ pin: { id, name } }: { pin: PinnedFilter }): ReactNode {
   const { t } = useTranslation(['dashboard', 'common']);

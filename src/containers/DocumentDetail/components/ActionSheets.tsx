@@ -4,16 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DownloadWays } from './DownloadWays';
-import { ExtendForm } from './ExtendForm';
-import { ReassignSteps } from './ReassignSteps';
-import { RecipientChoice } from './RecipientChoice';
 import { DeleteDraftSheet } from '../../../components/drafts/DeleteDraftSheet';
 import { ReasonSheet } from '../../../components/ReasonSheet';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/toast';
 import { useRevokeMutation } from '../../../reducers/documentsApi';
 import type { Actions } from '../hooks/useActions';
+import { DownloadWays } from './DownloadWays';
+import { ExtendForm } from './ExtendForm';
+import { ReassignSteps } from './ReassignSteps';
+import { RecipientChoice } from './RecipientChoice';
 
 interface ActionSheetsProps {
   document: DocumentDetail;

@@ -14,13 +14,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 
-import { RecipientChoice } from './RecipientChoice';
 import { Input } from '../../../components/Input';
 import { SheetForm } from '../../../components/SheetForm';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useReassignMutation } from '../../../reducers/documentsApi';
+import { RecipientChoice } from './RecipientChoice';
 
 const personOnly = reassignSchema.omit({ phone: true, accessCode: true });
 

@@ -1,5 +1,5 @@
-import { inSigningOrder } from '@paraph/domain/rules/signingOrder';
-import { phaseOf } from '@paraph/domain/rules/status';
+import { inSigningOrder, isAwaited } from '@paraph/domain/rules/signingOrder';
+import { type Phase, phaseOf } from '@paraph/domain/rules/status';
 import type {
   Recipient,
   RecipientState,
@@ -16,14 +16,37 @@ import { Text } from '../../../components/Text';
 import type { Tone } from '../../../styles/tones';
 import type { SectionProps } from '../types';
 
-const STATE_LOOKS: Record<RecipientState, { tone: Tone; icon: IconName }> = {
+type Shown =
+  | RecipientState
+  | NonNullable<Recipient['problem']>
+  | 'never_sent'
+  | 'awaits_host';
+
+const LOOKS: Record<Shown, { tone: Tone; icon: IconName }> = {
   pending: { tone: 'neutral', icon: 'dots-horizontal' },
-  sent: { tone: 'info', icon: 'clock-outline' },
+  never_sent: { tone: 'neutral', icon: 'minus' },
+  sent: { tone: 'info', icon: 'email-outline' },
+  awaits_host: { tone: 'info', icon: 'clock-outline' },
   viewed: { tone: 'info', icon: 'eye-outline' },
   signed: { tone: 'success', icon: 'check' },
   reviewed: { tone: 'success', icon: 'check' },
   declined: { tone: 'danger', icon: 'close' },
+  mail_refused: { tone: 'danger', icon: 'email-alert-outline' },
+  locked_out: { tone: 'danger', icon: 'lock-outline' },
 };
+
+function shownState(recipient: Recipient, phase: Phase): Shown {
+  const { state, role, problem } = recipient;
+  const isOpen = phase === 'in_progress';
+  if (problem && isAwaited(recipient)) {
+    return problem;
+  }
+  // Nothing is mailed to a guest, who signs on the sender's phone.
+  if (state === 'sent' && role === 'in_person') {
+    return isOpen ? 'awaits_host' : 'never_sent';
+  }
+  return state === 'pending' && !isOpen ? 'never_sent' : state;
+}
 
 interface RecipientRowProps extends SectionProps {
   recipient: Recipient;
@@ -35,24 +58,14 @@ function RecipientRow({
   recipient,
 }: RecipientRowProps): ReactNode {
   const { t } = useTranslation('documentDetail', { keyPrefix: 'recipients' });
-  const { id, name, email, role, order, authType, state, declineReason } =
-    recipient;
+  const { id, name, email, role, order, authType, declineReason } = recipient;
   const phase = phaseOf(document, now);
   const traits = [
     ...(document.enforceOrder ? [t('step', { order })] : []),
     t(`roles.${role}`),
     ...(authType === 'none' ? [] : [t(`auth.${authType}`)]),
   ];
-
-  const stateLabel = (): string => {
-    if (state === 'pending' && phase !== 'in_progress') {
-      return t('neverSent');
-    }
-    // Nothing is mailed to a guest, who signs on the sender's phone.
-    return state === 'sent' && role === 'in_person'
-      ? t('awaitsHost')
-      : t(`states.${state}`);
-  };
+  const shown = shownState(recipient, phase);
 
   return (
     <View accessible className='flex-row p-4'>
@@ -63,7 +76,7 @@ function RecipientRow({
         colourIndex={recipient.colourIndex}>
         <View className='mt-2 flex-row flex-wrap items-center gap-2'>
           {phase !== 'draft' && (
-            <Pill label={stateLabel()} {...STATE_LOOKS[state]} />
+            <Pill label={t(`states.${shown}`)} {...LOOKS[shown]} />
           )}
           <Text size={12} colour='muted'>
             {traits.join(' · ')}

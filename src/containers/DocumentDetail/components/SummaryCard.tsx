@@ -68,7 +68,7 @@ export function SummaryCard({ document, now }: SectionProps): ReactNode {
           <Text role='heading' size={20} weight='bold'>
             {titleOf(document)}
           </Text>
-          <Text size={14} colour='muted' aria-live='polite'>
+          <Text size={14} colour='muted' accessibilityLiveRegion='polite'>
             {describeProgress(document, now)}
           </Text>
         </View>

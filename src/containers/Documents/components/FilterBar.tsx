@@ -4,11 +4,12 @@ import {
 } from '@paraph/domain/schemas/lists';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { NameSheet } from '../../../components/NameSheet';
 import { showToast } from '../../../components/toast';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePinFilterMutation } from '../../../reducers/dashboardApi';
 import { describeFilter, narrowingsOf } from '../filterWording';
 
@@ -20,6 +21,7 @@ interface FilterBarProps {
 /** What narrows the list, each part removable, and "Pin filter". */
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation('documents');
+  const isOnline = useIsOnline();
   const [pinFilter] = usePinFilterMutation();
   const [isPinning, setPinning] = useState(false);
 
@@ -29,26 +31,20 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   };
 
   return (
-    <View className='-mb-1 -ml-4 flex-row items-center gap-2'>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps='handled'
-        className='flex-1'
-        contentContainerClassName='gap-2 pl-4'>
-        {narrowingsOf(filter).map(({ label, undo }) => (
-          <Chip
-            key={label}
-            selected
-            icon='close'
-            label={label}
-            hint={t('filter.removeHint')}
-            onPress={() => onChange({ ...filter, ...undo })}
-          />
-        ))}
-      </ScrollView>
+    <View className='-mb-1 flex-row flex-wrap gap-x-2'>
+      {narrowingsOf(filter).map(({ label, undo }) => (
+        <Chip
+          key={label}
+          selected
+          icon='close'
+          label={label}
+          hint={t('filter.removeHint')}
+          onPress={() => onChange({ ...filter, ...undo })}
+        />
+      ))}
       <Chip
         icon='pin-outline'
+        disabled={!isOnline}
         label={t('pin.title')}
         onPress={() => setPinning(true)}
       />

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RangeChips } from './RangeChips';
-import { StatusChips } from './StatusChips';
 import { Button } from '../../../components/Button';
 import { Input } from '../../../components/Input';
 import { Sheet } from '../../../components/Sheet';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { withoutNarrowings } from '../filterWording';
+import { RangeChips } from './RangeChips';
+import { StatusChips } from './StatusChips';
 
 const PEOPLE = ['recipient', 'sender'] as const;
 

@@ -2,9 +2,9 @@ import type { DocumentFilter } from '@paraph/domain/schemas/lists';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FilterSheetProps } from './FilterSheet';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Sheet } from '../../../components/Sheet';
+import type { FilterSheetProps } from './FilterSheet';
 
 const ORDERS: Pick<DocumentFilter, 'sort' | 'direction'>[] = [
   { sort: 'updated', direction: 'desc' },

@@ -2,11 +2,11 @@ import { newApiKeySchema } from '@paraph/domain/schemas/integrations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CreateFormProps } from './CreateFooter';
 import { Input } from '../../../components/Input';
 import { SheetForm } from '../../../components/SheetForm';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useCreateApiKeyMutation } from '../../../reducers/integrationsApi';
+import type { CreateFormProps } from './CreateFooter';
 
 export function ApiKeyForm({ onCreated }: CreateFormProps): ReactNode {
   const { t } = useTranslation(['integrations', 'common']);

@@ -1,12 +1,12 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SecretOnce } from './SecretOnce';
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUser } from '../../../hooks/useUser';
+import { SecretOnce } from './SecretOnce';
 
 export interface CreateFormProps {
   onCreated: (secret: string) => void;

@@ -2,7 +2,6 @@ import type { List } from '@paraph/domain/schemas/common';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CreateFooter, type CreateFormProps } from './CreateFooter';
 import { ConfirmEmailBanner } from '../../../components/ConfirmEmailBanner';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
@@ -13,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../core/device/DeviceContext';
+import { CreateFooter, type CreateFormProps } from './CreateFooter';
 
 interface IntegrationListProps<Item> {
   kind: 'keys' | 'webhooks';

@@ -5,7 +5,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CreateFormProps } from './CreateFooter';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FormError } from '../../../components/FormError';
@@ -14,6 +13,7 @@ import { SheetForm } from '../../../components/SheetForm';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useCreateWebhookMutation } from '../../../reducers/integrationsApi';
 import { toggled } from '../../../utils/toggled';
+import type { CreateFormProps } from './CreateFooter';
 
 export function WebhookForm({ onCreated }: CreateFormProps): ReactNode {
   const { t } = useTranslation('integrations');

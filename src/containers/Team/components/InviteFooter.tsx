@@ -5,7 +5,6 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RoleChoice } from './RoleChoice';
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
 import { Input } from '../../../components/Input';
@@ -15,6 +14,7 @@ import { showToast } from '../../../components/toast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useInviteMemberMutation } from '../../../reducers/teamApi';
+import { RoleChoice } from './RoleChoice';
 
 const BLANK_INVITE: NewTeamInvite = { email: '', role: 'member' };
 

@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RoleChoice } from './RoleChoice';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
@@ -20,6 +19,7 @@ import {
   useChangeRoleMutation,
   useRemoveMemberMutation,
 } from '../../../reducers/teamApi';
+import { RoleChoice } from './RoleChoice';
 
 interface RoleFormProps {
   member: TeamMember;

@@ -3,8 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InvitedRow } from './InvitedRow';
-import { MemberRow } from './MemberRow';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { HeroCard } from '../../../components/HeroCard';
 import { NameSheet } from '../../../components/NameSheet';
@@ -15,6 +13,8 @@ import {
   useLeaveTeamMutation,
   useRenameTeamMutation,
 } from '../../../reducers/teamApi';
+import { InvitedRow } from './InvitedRow';
+import { MemberRow } from './MemberRow';
 
 interface TeamDetailsProps {
   team: Team;
