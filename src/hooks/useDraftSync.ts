@@ -32,8 +32,11 @@ function useSyncNews(): void {
     toldIds.current = drafts.map(({ id }) => id);
     if (news) {
       const title = news.title || t('untitled');
-      const key = news.conflictCopyId ? 'news.conflict' : 'news.failed';
-      showToast(t(key, { title }), 'danger');
+      if (news.conflictCopyId) {
+        showToast(t('news.conflict', { title }), 'info');
+      } else {
+        showToast(t('news.failed', { title }), 'danger');
+      }
     }
   }, [arrangingId, drafts, guest, t]);
 }

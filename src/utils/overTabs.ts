@@ -4,15 +4,11 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 
-import type { StackParams } from '../routes/types';
-
-export type StackRoute = {
-  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
-}[keyof StackParams];
+import type { Destination } from '../routes/links';
 
 /** An action that leaves the tabs as they are, with only `routes` over them. */
 export function overTabs(
-  ...routes: StackRoute[]
+  ...routes: Destination[]
 ): (state: NavigationState) => NavigationAction {
   return state =>
     CommonActions.reset({

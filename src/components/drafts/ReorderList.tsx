@@ -73,6 +73,7 @@ export function ReorderList<Item extends { id: string; name: string }>({
 }: ReorderListProps<Item>): ReactNode {
   return (
     <DraggableFlatList
+      testID='reorder-list'
       data={items}
       keyExtractor={item => item.id}
       activationDistance={DRAG_ACTIVATION_DISTANCE}

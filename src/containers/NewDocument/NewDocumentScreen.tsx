@@ -46,6 +46,7 @@ export function NewDocumentScreen(
   const [opened, setOpened] = useState(NO_PHOTO);
   const sources = draft?.sources ?? [];
   const room = MAX_MERGED_FILES - sources.length;
+  const hasFailed = draft !== undefined && fileFailure(draft) !== null;
   const openedSource = sources[opened.source];
 
   async function addSources(way: PickWay): Promise<void> {
@@ -124,7 +125,6 @@ export function NewDocumentScreen(
         }
         footer={
           <>
-            {trouble && <TroubleBanner trouble={trouble} />}
             {!!draft?.mergeError && (
               <Banner
                 tone='danger'
@@ -155,11 +155,14 @@ export function NewDocumentScreen(
           </>
         }
       />
-      <ActionFooter progress={{ step: 1, total: SEND_STEPS }}>
+      <ActionFooter
+        progress={{ step: 1, total: SEND_STEPS }}
+        note={hasFailed ? t('fixFirst') : undefined}>
+        {trouble && <TroubleBanner trouble={trouble} />}
         {draft && sources.length > 0 && (
           <Button
             label={t('drafts:next')}
-            disabled={fileFailure(draft) !== null}
+            disabled={hasFailed}
             onPress={() =>
               navigation.navigate('Recipients', { draftId: draft.id })
             }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftPlaceholder } from '../../components/drafts/DraftPlaceholder';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraftWithPages } from '../../hooks/useDraftWithPages';
 import type { ScreenProps } from '../../routes/types';
 import { RecipientsStep } from './components/RecipientsStep';
 
@@ -12,7 +12,7 @@ export function RecipientsScreen({
 }: ScreenProps<'Recipients'>): ReactNode {
   const { t } = useTranslation('recipients');
   const { draftId } = route.params;
-  const { draft, error, retry, update } = useDraft(draftId);
+  const { draft, error, retry, update } = useDraftWithPages(draftId);
 
   if (!draft) {
     return (

@@ -58,7 +58,7 @@ export function TemplatesScreen({
         )}
         empty={
           <EmptyState
-            icon='text-box-multiple-outline'
+            icon='layers-outline'
             title={t('empty.title')}
             body={t('empty.body')}
             action={create}

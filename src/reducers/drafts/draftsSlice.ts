@@ -157,6 +157,13 @@ const draftsSlice = createSlice({
       }
     }),
 
+    otherVersionKept: onDraft<{ copyId: string; savedAt: string }>(
+      (draft, { copyId, savedAt }) => {
+        draft.conflictCopyId = copyId;
+        draft.baseUpdatedAt = savedAt;
+      },
+    ),
+
     saveRefused: onDraft<{ sentUpdatedAt: string; problem: DraftProblem }>(
       (draft, { sentUpdatedAt, problem }) => {
         // An edit made since may have mended it, so that gets its own try.
@@ -183,8 +190,14 @@ const draftsSlice = createSlice({
       draft.conflictCopyId = null;
     }),
 
-    arrangingChanged(state, { payload }: PayloadAction<string | null>) {
-      state.arrangingId = payload;
+    arrangingBegan(state, { payload }: DraftAction<unknown>) {
+      state.arrangingId = payload.draftId;
+    },
+
+    arrangingEnded(state, { payload }: DraftAction<unknown>) {
+      if (state.arrangingId === payload.draftId) {
+        state.arrangingId = null;
+      }
     },
 
     uploadProgressed(

@@ -9,9 +9,10 @@ import { api } from '../api';
 import type { AppThunk } from '../types';
 import { dropSavedCodes, readCodes, type WaitingCodes } from './accessCodes';
 import { draftActions } from './draftsSlice';
+import { keepOtherVersion } from './keepOtherVersion';
 import { refusalIn } from './refusals';
 import type { DraftProblem, LocalDraft } from './types';
-import { fromDocument, settingsOf, urlOf } from './wireFormats';
+import { fromDocument, isSameBy, settingsOf, urlOf } from './wireFormats';
 
 const PROBLEM_KINDS: Partial<Record<string, DraftProblem['kind']>> = {
   wrong_status: 'sent',
@@ -67,9 +68,7 @@ const contentSchema = draftSchema.omit({
 /** The server restamps an edit from a wrong clock, so the time cannot always tell. */
 function echoes(saved: SavedDraft, sent: LocalDraft): boolean {
   return (
-    saved.updatedAt === sent.updatedAt ||
-    JSON.stringify(contentSchema.parse(saved)) ===
-      JSON.stringify(contentSchema.parse(sent))
+    saved.updatedAt === sent.updatedAt || isSameBy(contentSchema, saved, sent)
   );
 }
 
@@ -111,6 +110,7 @@ export function saveTemplate(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
     try {
+      await dispatch(keepOtherVersion(draft, content));
       const saved = await http.request<Template>({
         url: urlOf(draft),
         method: 'PUT',

@@ -5,6 +5,7 @@ import type {
   Template,
   TemplateContent,
 } from '@paraph/domain/schemas/templates';
+import type { ZodType } from 'zod';
 
 import { newId } from '../../utils/newId';
 import type {
@@ -20,6 +21,14 @@ export function urlOf({
   purpose,
 }: Pick<LocalDraft, 'id' | 'purpose'>): string {
   return purpose === 'template' ? `/templates/${id}` : `/documents/${id}`;
+}
+
+/** Whether two values are equal once tidied, as the server tidies them. */
+export function isSameBy(schema: ZodType, a: unknown, b: unknown): boolean {
+  return (
+    JSON.stringify(schema.safeParse(a).data) ===
+    JSON.stringify(schema.safeParse(b).data)
+  );
 }
 
 export function settingsOf(source: RequestSettings): RequestSettings {

@@ -58,7 +58,7 @@ export function SourceCard({
       <View className='-mr-2 flex-row items-center'>
         <IconTile icon={ICONS[kind]} tone={failure ? 'danger' : 'neutral'} />
         <View className='ml-3 flex-1'>
-          <Text weight='bold' numberOfLines={2}>
+          <Text weight='bold' numberOfLines={3}>
             {name}
           </Text>
           {description !== null && (

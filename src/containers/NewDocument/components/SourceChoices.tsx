@@ -65,7 +65,7 @@ export function FirstSource({
         ))}
         {onUseTemplate && (
           <Row
-            icon='text-box-multiple-outline'
+            icon='layers-outline'
             title={t('source.template')}
             subtitle={t('source.templateHint')}
             onPress={onUseTemplate}

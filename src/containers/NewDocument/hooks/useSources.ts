@@ -59,15 +59,18 @@ export function useSources({
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(draftActions.arrangingChanged(draftId));
-      return () => dispatch(draftActions.arrangingChanged(null));
+      if (draftId === null) {
+        return undefined;
+      }
+      dispatch(draftActions.arrangingBegan({ draftId }));
+      return () => dispatch(draftActions.arrangingEnded({ draftId }));
     }, [dispatch, draftId]),
   );
 
   function start(sources: DraftSource[]): void {
     const title = sources[0] ? titleFrom(sources[0]) : '';
     const id = dispatch(startDraft(purpose, { sources, title }));
-    dispatch(draftActions.arrangingChanged(id));
+    dispatch(draftActions.arrangingBegan({ draftId: id }));
     navigation.setParams({ draftId: id });
   }
 

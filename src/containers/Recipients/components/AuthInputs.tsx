@@ -6,11 +6,9 @@ import {
 import { authTypeSchema } from '@paraph/domain/schemas/recipients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { Dropdown } from '../../../components/Dropdown';
 import { Input } from '../../../components/Input';
-import { Labelled } from '../../../components/Labelled';
 import type { ZodForm } from '../../../hooks/useZodForm';
 import type { RecipientValues } from '../recipientFormSchema';
 
@@ -37,21 +35,17 @@ export function AuthInputs({
 
   return (
     <>
-      <Labelled
+      <Dropdown
         label={t('form.auth')}
         hint={t(`form.authHint.${chosen}`)}
-        error={error}>
-        <View className='flex-row flex-wrap gap-x-2'>
-          {choices.map(authType => (
-            <Chip
-              key={authType}
-              label={t(`drafts:auth.${authType}`)}
-              selected={authType === chosen}
-              onPress={() => form.setValue('authType', authType)}
-            />
-          ))}
-        </View>
-      </Labelled>
+        error={error}
+        options={choices.map(value => ({
+          value,
+          label: t(`drafts:auth.${value}`),
+        }))}
+        value={chosen}
+        onChange={authType => form.setValue('authType', authType)}
+      />
       {chosen === 'access_code' && (
         <Input
           kind='verbatim'

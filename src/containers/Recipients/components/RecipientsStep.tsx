@@ -11,8 +11,6 @@ import { DraftNotice } from '../../../components/drafts/DraftNotice';
 import { DraftScreen } from '../../../components/drafts/DraftScreen';
 import { ReorderList } from '../../../components/drafts/ReorderList';
 import { SEND_STEPS } from '../../../components/drafts/useSendFlow';
-import { pagePdfUrl } from '../../../components/pages/pageSource';
-import { usePagePrefetch } from '../../../components/pages/usePagePrefetch';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useUser } from '../../../hooks/useUser';
@@ -57,13 +55,6 @@ export function RecipientsStep({
   const canAddMe =
     purpose === 'document' &&
     !recipients.some(({ email }) => email === user.email);
-
-  // A draft opens here, and its editor must work if the network goes next.
-  usePagePrefetch(pagePdfUrl, {
-    basePath: `/files/${draft.fileId}`,
-    pageCount: draft.pages.length,
-    from: 1,
-  });
 
   function closeForm(): void {
     setNewcomer(null);

@@ -86,7 +86,7 @@ export function SaveAsTemplate({ draft }: { draft: LocalDraft }): ReactNode {
     <>
       <RowGroup>
         <Row
-          icon='text-box-plus-outline'
+          icon='layers-plus'
           title={t('template.saveAs')}
           subtitle={t('template.saveAsHint')}
           disabled={draft.fileId === null || draft.recipients.length === 0}

@@ -16,7 +16,8 @@ import { useCapabilitiesQuery } from '../../../reducers/accountApi';
 import { draftActions } from '../../../reducers/drafts/draftsSlice';
 import { sendDraft } from '../../../reducers/drafts/sendDraft';
 import type { LocalDraft } from '../../../reducers/drafts/types';
-import { overTabs, type StackRoute } from '../../../utils/overTabs';
+import type { Destination } from '../../../routes/links';
+import { overTabs } from '../../../utils/overTabs';
 
 export type Obstacle =
   | { kind: 'problems'; problems: SendProblem[] }
@@ -61,7 +62,7 @@ export function useSend(draft: LocalDraft): Sending {
   const { id: documentId, recipients } = draft;
 
   function goOn(): void {
-    const routes: StackRoute[] = [
+    const routes: Destination[] = [
       { name: 'DocumentDetail', params: { documentId } },
     ];
     if (recipients[0] && isSelfSigned({ sender: user, recipients })) {

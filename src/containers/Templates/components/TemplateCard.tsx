@@ -30,7 +30,7 @@ export function TemplateCard({
 
   return (
     <ListCard
-      leading={<IconTile icon='text-box-multiple-outline' />}
+      leading={<IconTile icon='layers-outline' />}
       title={title || t('drafts:untitled')}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={

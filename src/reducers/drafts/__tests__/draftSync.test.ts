@@ -17,6 +17,7 @@ import { draftSettled, runDraftQueue } from '../draftQueue';
 import { draftActions } from '../draftsSlice';
 import { draftsWritten } from '../draftStorage';
 import { fetchDraft } from '../fetchDraft';
+import { copyContent } from '../newDrafts';
 import { selectUnsyncedCount } from '../selectors';
 import { sendDraft } from '../sendDraft';
 import { fileSource } from '../sources';
@@ -135,6 +136,24 @@ describe('refusals and conflicts', () => {
     const { message, conflictCopyId } = phone.draft(id);
     expect(message).toBe('Later');
     expect((await onServer(conflictCopyId)).message).toBe('Earlier');
+  });
+
+  it('keeps both versions of a template that two devices edited', async () => {
+    const content = copyContent(phone.draft(await openDraft()));
+    const id = phone.dispatch(startDraft('template', content));
+    await phone.sync(id);
+    const template = await account.get(`/templates/${id}`);
+    await account.put(`/templates/${id}`, { ...template, title: 'There' });
+
+    phone.dispatch(editDraft(id, { title: 'Here' }));
+    await phone.sync(id);
+    await phone.sync(phone.draft(id).conflictCopyId);
+
+    const { items } = await account.get('/templates');
+    expect(items.map(({ title }) => title).sort()).toEqual([
+      'Here',
+      'There (conflicting copy)',
+    ]);
   });
 
   it('leaves text as it was typed when the clock runs ahead', async () => {
