@@ -2,7 +2,7 @@ import { loadSealKey } from '../server/src/pdf/seal/sealKey';
 import { systemClock } from '../server/src/platform/clock';
 import type { Config } from '../server/src/platform/config';
 import { resolveWithDns } from '../server/src/platform/dns';
-import { createLog } from '../server/src/platform/log';
+import { createLog, type Log } from '../server/src/platform/log';
 import { createSmtpMailer } from '../server/src/platform/mail/smtpMailer';
 import { createOffice } from '../server/src/platform/office/office';
 import { noPushVendor } from '../server/src/platform/push';
@@ -18,12 +18,14 @@ interface LocalParts {
   smtpUrl: string;
   sms: SmsGateway | null;
   sealP12: Uint8Array;
+  log?: Log;
 }
 
 /** What a server needs to run on this machine alone, for development and tests. */
 export async function localSurroundings(
   parts: LocalParts,
 ): Promise<Surroundings> {
+  const { log = createLog(process.env.LOG_LEVEL ?? 'warn') } = parts;
   return {
     config: {
       host: '127.0.0.1',
@@ -42,12 +44,15 @@ export async function localSurroundings(
       ...parts.config,
     },
     clock: systemClock,
-    log: createLog(process.env.LOG_LEVEL ?? 'warn'),
+    log,
     storage: await openDiskStorage(parts.storageDirectory),
-    mailer: createSmtpMailer({
-      url: parts.smtpUrl,
-      from: { name: 'Paraph', address: 'paraph@example.com' },
-    }),
+    mailer: createSmtpMailer(
+      {
+        url: parts.smtpUrl,
+        from: { name: 'Paraph', address: 'paraph@example.com' },
+      },
+      log,
+    ),
     sms: parts.sms,
     push: noPushVendor,
     office: await createOffice(process.env.LIBREOFFICE_PATH),

@@ -26,13 +26,14 @@ export async function openSurroundings(
     ),
   );
 
+  const log = createLog(settings.logLevel);
   return {
     config,
     clock: systemClock,
-    log: createLog(settings.logLevel),
+    log,
     sealKey: await readSealKey(settings.seal),
     storage: await openStorage(settings.storage),
-    mailer: createSmtpMailer(settings.smtp),
+    mailer: createSmtpMailer(settings.smtp, log),
     sms: settings.sms && createHttpSmsGateway(settings.sms),
     push: noPushVendor,
     office: await createOffice(settings.libreOfficePath),

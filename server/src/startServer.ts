@@ -3,6 +3,7 @@ import { jobStarters } from './features';
 import { createPdfPool } from './pdf/pool';
 import { createDb, createPool } from './platform/database/database';
 import { migrate } from './platform/database/migrate';
+import { closeApp } from './platform/http/closeApp';
 import { openJobs } from './platform/jobs/jobs';
 import { createKeys } from './platform/keys';
 import { createLive } from './platform/live/live';
@@ -32,7 +33,7 @@ export async function startServer(
     url,
     services,
     async close() {
-      await app.close();
+      await closeApp(app);
       await closeServices(services);
     },
   };

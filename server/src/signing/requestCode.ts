@@ -1,8 +1,9 @@
-import { CODE_RESEND_SECONDS, CODE_VALID_MINUTES } from '@paraph/domain/limits';
+import { CODE_VALID_MINUTES } from '@paraph/domain/limits';
 import { hasPassed, later, secondsBetween } from '@paraph/domain/rules/time';
 import { randomUUID } from 'node:crypto';
 
 import { changeDocument } from '../documents/changeDocument';
+import { assertResendIsDue } from '../platform/assertResendIsDue';
 import type { SigningCodeRow } from '../platform/database/tables/documents';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -79,16 +80,5 @@ function assertMayResend(previous: SigningCodeRow, now: Date): void {
       { retryAfterSeconds: secondsBetween(now, endOfUtcDay(now)) },
     );
   }
-
-  const resendAt = later(previous.requestedAt, {
-    seconds: CODE_RESEND_SECONDS,
-  });
-  if (!hasPassed(resendAt, now)) {
-    throw new Refusal(
-      429,
-      'resend_too_soon',
-      `A code was just sent. You can ask for a new one every ${CODE_RESEND_SECONDS} seconds.`,
-      { retryAfterSeconds: secondsBetween(now, resendAt) },
-    );
-  }
+  assertResendIsDue(previous.requestedAt, now);
 }

@@ -94,6 +94,7 @@ export async function serveSite(
     ...site,
     sms: options.sms === false ? null : site.sms,
     sealP12: site.certificate.p12,
+    log: createTestLog(site.logLines),
     config: {
       databaseUrl: site.databaseUrl,
       // Every test comes from one address, and runs the recurring jobs itself.
@@ -105,7 +106,6 @@ export async function serveSite(
   const server = await startServer({
     ...local,
     clock: site.clock,
-    log: createTestLog(site.logLines),
     office: options.office === false ? null : local.office,
     resolveHost: () => Promise.reject(new Error('Tests ask no DNS server.')),
     ...options.surroundings,

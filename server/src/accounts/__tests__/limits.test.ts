@@ -86,3 +86,13 @@ it('sends an address at most 20 codes a day', async () => {
     refusal(429, 'too_many_requests'),
   );
 });
+
+it('gives no more codes for deleting the account and signing up again', async () => {
+  const details = { email: uniqueEmail(), confirmed: false };
+  for (let sent = 0; sent < 20; sent++) {
+    const account = await signUp(server, details);
+    await account.post('/me/delete', { password: account.password });
+  }
+
+  await expect(signUp(server, details)).rejects.toThrow('too_many_requests');
+});

@@ -2,6 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 
 import { Inbox } from '../../../../dev/standIns/inbox';
 import { uniqueEmail } from '../../__tests__/support/accounts';
+import { createLog } from '../log';
 import { createSmtpMailer } from '../mail/smtpMailer';
 
 const from = { name: 'Paraph', address: 'paraph@example.com' };
@@ -15,7 +16,10 @@ const inbox = new Inbox();
 let mailer;
 
 beforeAll(async () => {
-  mailer = createSmtpMailer({ url: await inbox.listen(), from });
+  mailer = createSmtpMailer(
+    { url: await inbox.listen(), from },
+    createLog('silent'),
+  );
   return async () => {
     mailer.close();
     await inbox.close();

@@ -1,5 +1,6 @@
 import {
   CamelCasePlugin,
+  CompiledQuery,
   Kysely,
   PostgresDialect,
   type Transaction,
@@ -53,7 +54,13 @@ export function createPool(url: string, size: number, log: Log): pg.Pool {
 
 export function createDb(pool: pg.Pool): Db {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool,
+      // PostgreSQL would spend longer compiling a list's query than running it.
+      async onCreateConnection(connection) {
+        await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+      },
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

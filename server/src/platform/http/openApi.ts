@@ -2,6 +2,7 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { errorReplySchema } from '@paraph/domain/schemas/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { Login } from '../auth/caller';
 import { accessOf } from '../auth/guardRoutes';
@@ -27,11 +28,16 @@ const securitySchemes: Record<Login['kind'], BearerScheme> = {
   signing: bearer('The access token from POST /signing/open.'),
 };
 
+// An upload is streamed, so its route has no body schema of its own.
+const uploadBody = z.object({ file: z.file() });
+
 /** Adds what every route has: who may call it, and the shape of an error. */
 const describeRoute: SwaggerTransform = route => {
   const access = accessOf(route.route.config);
+  const isUpload = route.schema?.consumes?.includes('multipart/form-data');
   const schema = {
     ...route.schema,
+    ...(isUpload && { body: uploadBody }),
     security: access === 'public' ? [] : access.map(kind => ({ [kind]: [] })),
     response: Object.assign(
       { default: errorReplySchema },

@@ -1,5 +1,6 @@
 import { createTransport, type NodemailerError } from 'nodemailer';
 
+import type { Log } from '../log';
 import { isLoopback } from '../loopback';
 import { toHtml } from './htmlLayout';
 import type { Mailer, MailOutcome } from './mail';
@@ -10,7 +11,10 @@ export interface SmtpSettings {
   from: { name: string; address: string };
 }
 
-export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
+export function createSmtpMailer(
+  { url, from }: SmtpSettings,
+  log: Log,
+): Mailer {
   const transport = createTransport({
     url,
     pool: true,
@@ -38,7 +42,10 @@ export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
           html: toHtml(content),
           headers: { 'Auto-Submitted': 'auto-generated' },
         })
-        .then((): MailOutcome => ({ status: 'sent' }), asRefusal),
+        .then(
+          (): MailOutcome => ({ status: 'sent' }),
+          (error: NodemailerError) => asRefusal(error, log),
+        ),
     close: () => transport.close(),
   };
 }
@@ -47,7 +54,7 @@ const AUTHENTICATION_REQUIRED = 530;
 
 // A 5xx to the recipient or the message is about this one mail. A 5xx to the
 // login or the sender is the operator's to mend, so the mail is tried again.
-function asRefusal(error: NodemailerError): MailOutcome {
+function asRefusal(error: NodemailerError, log: Log): MailOutcome {
   const { command, responseCode = 0, response = '' } = error;
   const isAboutThisMail = command === 'RCPT TO' || command === 'DATA';
   const isFinal =
@@ -55,6 +62,7 @@ function asRefusal(error: NodemailerError): MailOutcome {
   if (!isAboutThisMail || !isFinal) {
     throw error;
   }
+  log.warn({ command, responseCode }, 'mail refused');
   // A spam filter may quote the link that it disliked, which is a secret.
   const reason =
     command === 'DATA' ? `${responseCode} Message refused` : response;
