@@ -12,12 +12,12 @@ import { type RateLimit, throttle } from '../platform/throttle';
 import { hashAccessCode } from '../signing/accessCode';
 import { voidOneTimeCode } from '../signing/oneTimeCode';
 import { assertAllowed, recipientById } from './access';
-import type { SenderRequest } from './requests';
 import { type DocumentChange, updateRecipient } from './change';
 import { changeDocument } from './changeDocument';
 import { inviteNext } from './inviteNext';
 import type { DocumentSnapshot } from './loadDocument';
 import { wrongStatus } from './refusals';
+import type { SenderRequest } from './requests';
 
 // Each one mails a new address, and the quota does not count it.
 const REASSIGNMENTS: RateLimit = {

@@ -11,10 +11,10 @@ import { tellRecipient } from '../notifications/tell';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { assertAllowed } from './access';
-import type { SenderRequest } from './requests';
 import { type DocumentChange, updateDocument } from './change';
 import { changeDocument } from './changeDocument';
 import type { DocumentSnapshot } from './loadDocument';
+import type { SenderRequest } from './requests';
 import { partiesOf } from './toSummary';
 
 export function remindRecipients(

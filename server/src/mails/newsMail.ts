@@ -3,7 +3,12 @@ import { CODE_MAX_ATTEMPTS } from '@paraph/domain/limits';
 import { nameAndEmail } from '../audit/actor';
 import { formatExpiry } from '../documents/formatExpiry';
 import { senderOf } from '../documents/toSummary';
-import { headline, type News, verbFor } from '../notifications/news';
+import {
+  headline,
+  type News,
+  urgesToFinish,
+  verbFor,
+} from '../notifications/news';
 import type { DocumentRow } from '../platform/database/tables/documents';
 import type { MailContent } from '../platform/mail/mail';
 import { LOCK_OUT_MINUTES } from '../signing/accessCode';
@@ -127,10 +132,7 @@ function detailsOf(
   if (!toSender) {
     details.push({ label: 'From', value: nameAndEmail(senderOf(document)) });
   }
-  if (
-    document.expiresAt &&
-    ['invitation', 'reminder', 'expiring'].includes(news.kind)
-  ) {
+  if (document.expiresAt && urgesToFinish(news)) {
     details.push({ label: 'Expires', value: formatExpiry(document.expiresAt) });
   }
   return details;

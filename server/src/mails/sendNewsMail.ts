@@ -1,5 +1,8 @@
+import { phaseOf } from '@paraph/domain/rules/status';
+
 import { snapshotOf } from '../documents/loadDocument';
 import { senderOf } from '../documents/toSummary';
+import { urgesToFinish } from '../notifications/news';
 import type { JobAttempt } from '../platform/jobs/jobs';
 import type { Services } from '../platform/services';
 import { signingLink } from '../signing/signingLink';
@@ -12,7 +15,16 @@ export async function sendNewsMail(
   { documentId, email, link, news }: NewsMailJob,
   attempt: JobAttempt,
 ): Promise<void> {
-  const { document } = await snapshotOf(services, documentId);
+  const { document, now } = await snapshotOf(services, documentId);
+  // After an outage, "Please sign" could otherwise follow "Document revoked".
+  const isRetry = attempt.attempt > 1;
+  if (
+    isRetry &&
+    urgesToFinish(news) &&
+    phaseOf(document, now) !== 'in_progress'
+  ) {
+    return;
+  }
 
   if (!link) {
     const url = `${services.config.publicUrl}/open/documents/${documentId}`;

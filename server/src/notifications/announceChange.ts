@@ -41,7 +41,10 @@ function isWanted(
   return !topic || !user || user.notificationPreferences[topic][channel];
 }
 
-/** The accounts that may see the document, or could until this change. */
+/**
+ * The accounts that may see the document, or could until this change. The lock
+ * passes over one that is being deleted, whose notification would fail it all.
+ */
 function findListeners(change: DocumentChange): Promise<Listener[]> {
   const { tx, document, recipients, notices } = change;
   const emails = [...recipients.filter(isInvited), ...notices].map(
@@ -61,6 +64,8 @@ function findListeners(change: DocumentChange): Promise<Listener[]> {
         eb('teamId', '=', document.teamId).and('role', '=', 'admin'),
       ]),
     )
+    .forKeyShare()
+    .skipLocked()
     .execute();
 }
 

@@ -33,6 +33,11 @@ export const TOPICS: Partial<Record<News['kind'], NotificationTopic>> = {
   expired: 'expiry',
 };
 
+/** Such news is of use only while the request is open. */
+export function urgesToFinish({ kind }: News): boolean {
+  return kind === 'invitation' || kind === 'reminder' || kind === 'expiring';
+}
+
 export function verbFor(role: RecipientRole): string {
   return role === 'reviewer' ? 'review' : 'sign';
 }

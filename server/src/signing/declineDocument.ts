@@ -3,10 +3,10 @@ import type { ReasonRequest } from '@paraph/domain/schemas/common';
 
 import { actorOf } from '../audit/actor';
 import { recordEvent } from '../audit/recordEvent';
-import type { RecipientRequest } from '../documents/requests';
 import { setStatus, updateRecipient } from '../documents/change';
 import { changeDocument } from '../documents/changeDocument';
 import { wrongStatus } from '../documents/refusals';
+import type { RecipientRequest } from '../documents/requests';
 import { tellEveryone } from '../notifications/tell';
 import type { Services } from '../platform/services';
 import { actingRecipient } from './actingRecipient';

@@ -1,9 +1,8 @@
 import { hasFinished } from '@paraph/domain/rules/signingOrder';
 import type { Finish } from '@paraph/domain/schemas/signing';
 
-import { type Actor, actorOf, nameAndEmail, PARAPH } from '../audit/actor';
+import { actorOf, PARAPH } from '../audit/actor';
 import { recordEvent } from '../audit/recordEvent';
-import type { RecipientRequest } from '../documents/requests';
 import {
   type DocumentChange,
   updateDocument,
@@ -12,14 +11,16 @@ import {
 import { changeDocument } from '../documents/changeDocument';
 import { inviteNext } from '../documents/inviteNext';
 import type { DocumentSnapshot } from '../documents/loadDocument';
-import { senderOf } from '../documents/toSummary';
+import type { RecipientRequest } from '../documents/requests';
 import { tellSender } from '../notifications/tell';
+import type { SigningCaller } from '../platform/auth/caller';
 import type { RecipientRow } from '../platform/database/tables/documents';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { sealQueue } from '../sealing/queues';
 import { actingRecipient } from './actingRecipient';
 import { saveAnswers } from './saveAnswers';
+import { wayIn } from './wayIn';
 
 /** A signer's Finish, or a reviewer's approval. A repeat changes nothing. */
 export function finishSigning(
@@ -41,19 +42,15 @@ export function finishSigning(
       );
     }
 
-    const actor = actorOf(recipient, caller);
     await saveAnswers(services, change, request);
-    markFinished(change, recipient, actor);
+    markFinished(change, recipient, caller);
 
     if (change.recipients.every(hasFinished)) {
       updateDocument(change, { finalising: true });
       await services.jobs.add(change.tx, sealQueue, { documentId });
     } else {
-      tellSender(
-        change,
-        { kind: outcomeFor(recipient), name: actor.name },
-        actor,
-      );
+      const news = { kind: outcomeFor(recipient), name: recipient.name };
+      tellSender(change, news, actorOf(recipient, caller));
       passTheTurn(change);
     }
     return change;
@@ -67,22 +64,20 @@ function outcomeFor({ role }: RecipientRow): 'signed' | 'reviewed' {
 function markFinished(
   change: DocumentChange,
   recipient: RecipientRow,
-  actor: Actor,
+  caller: SigningCaller,
 ): void {
-  const host = nameAndEmail(senderOf(change.document));
   updateRecipient(change, recipient, {
     state: outcomeFor(recipient),
     completedAt: change.now,
     problem: null,
-    ip: actor.ip,
-    device: actor.device,
+    ip: caller.ip,
+    device: caller.device,
   });
   recordEvent(change, {
-    actor,
+    actor: actorOf(recipient, caller),
     action: outcomeFor(recipient),
     recipientId: recipient.id,
-    detail:
-      recipient.role === 'in_person' ? `In person, hosted by ${host}` : '',
+    detail: wayIn(change, caller.session),
   });
 }
 

@@ -3,9 +3,9 @@ import { hasFinished } from '@paraph/domain/rules/signingOrder';
 
 import { actorOf } from '../audit/actor';
 import { recordEvent } from '../audit/recordEvent';
-import type { RecipientRequest } from '../documents/requests';
 import { updateRecipient } from '../documents/change';
 import { changeDocument } from '../documents/changeDocument';
+import type { RecipientRequest } from '../documents/requests';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { actingRecipient } from './actingRecipient';

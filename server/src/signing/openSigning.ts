@@ -11,7 +11,10 @@ import { type DocumentChange, updateRecipient } from '../documents/change';
 import { changeDocument } from '../documents/changeDocument';
 import { tellSender } from '../notifications/tell';
 import type { Origin } from '../platform/auth/caller';
-import { signingSessionToken } from '../platform/auth/signingSession';
+import {
+  type SigningClaims,
+  signingSessionToken,
+} from '../platform/auth/signingSession';
 import { issueToken } from '../platform/auth/tokens';
 import type { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -20,6 +23,7 @@ import type { CodeAttempt } from './codeAttempt';
 import { liveRecipient } from './findInvitee';
 import { checkOneTimeCode } from './oneTimeCode';
 import { readSigningToken } from './signingToken';
+import { wayIn } from './wayIn';
 
 const METHODS: Record<Exclude<AuthType, 'none'>, string> = {
   access_code: 'By access code',
@@ -48,7 +52,7 @@ export async function openSigning(
       // Handed back and not thrown, so that the count of wrong guesses commits.
       const refusal = await checkCode(services, change, attempt);
       if (!refusal) {
-        admit(change, attempt);
+        admit(change, attempt, claims);
       }
       return { refusal, consented: recipient.consentedAt !== null };
     },
@@ -80,6 +84,7 @@ async function checkCode(
 function admit(
   change: DocumentChange,
   { recipient, actor }: CodeAttempt,
+  claims: SigningClaims,
 ): void {
   const { id: recipientId, authType, name } = recipient;
 
@@ -102,7 +107,8 @@ function admit(
       ip: actor.ip,
       device: actor.device,
     });
-    recordEvent(change, { actor, action: 'viewed', recipientId });
+    const detail = wayIn(change, claims);
+    recordEvent(change, { actor, action: 'viewed', recipientId, detail });
     // A guest is holding the sender's phone.
     if (recipient.role !== 'in_person') {
       tellSender(change, { kind: 'viewed', name }, actor);

@@ -5,9 +5,9 @@ import type { Signature } from '@paraph/domain/schemas/signatures';
 import type { Finish } from '@paraph/domain/schemas/signing';
 
 import { recipientById } from '../documents/access';
-import type { RecipientRequest } from '../documents/requests';
 import type { DocumentChange } from '../documents/change';
 import { loadContent } from '../documents/loadContent';
+import type { RecipientRequest } from '../documents/requests';
 import type { Answers } from '../platform/database/tables/documents';
 import type { Services } from '../platform/services';
 import { assertTextFits } from '../sealing/assertTextFits';

@@ -162,6 +162,22 @@ it('sends and counts once on a double Send', async () => {
   expect(await sentCountOf(owner)).toBe(before + 1);
 });
 
+it('sends to someone whose account is being deleted at that moment', async () => {
+  const { user, email } = await signUp(server);
+  const { id } = await saveDraft(owner, {
+    recipients: [aRecipient({ email })],
+  });
+
+  const { status } = await server.services.db
+    .transaction()
+    .execute(async tx => {
+      await tx.deleteFrom('users').where('id', '=', user.id).execute();
+      return owner.post(`/documents/${id}/send`);
+    });
+
+  expect(status).toBe(200);
+});
+
 it('lets one of five parallel sends through at 299', async () => {
   const sender = await signUp(server);
   await setSentCount(server, sender, 299);

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '../../platform/services';
 import { assertAllowed } from '../access';
-import type { SenderRequest } from '../requests';
 import { changeDocument } from '../changeDocument';
 import type { DocumentSnapshot } from '../loadDocument';
+import type { SenderRequest } from '../requests';
 import { createDraft } from './createDraft';
 import { readDraftContent } from './draftContent';
 

@@ -3,8 +3,8 @@ import type { Draft } from '@paraph/domain/schemas/drafts';
 import type { Tx } from '../../platform/database/database';
 import type { DraftSaveRow } from '../../platform/database/tables/documents';
 import type { Services } from '../../platform/services';
-import type { SenderRequest } from '../requests';
 import type { DocumentSnapshot } from '../loadDocument';
+import type { SenderRequest } from '../requests';
 
 export interface SaveRequest extends SenderRequest {
   draft: Draft;

@@ -125,6 +125,19 @@ describe('a temporary failure', () => {
     expect((await readDocument(owner, id)).attention).toEqual([]);
   });
 
+  it('drops an invitation to a document that was revoked meanwhile', async () => {
+    const { id, tenant } = await sendWhileDeferred();
+    await owner.post(`/documents/${id}/revoke`, { reason: 'Wrong flat' });
+    await server.idle();
+
+    server.inbox.accept(tenant.email);
+    await server.retryJobs();
+
+    expect(server.inbox.to(tenant.email)).toMatchObject([
+      { subject: 'Example Sender revoked "Lease"' },
+    ]);
+  });
+
   it('counts as a refusal once the retries have run out', async () => {
     const { id, tenant } = await sendWhileDeferred();
     const job = {

@@ -7,7 +7,6 @@ import {
   eventsIn,
   readDocument,
   sendDocument,
-  untilCompleted,
 } from '../../documents/__tests__/support/drafts';
 import {
   appToken,
@@ -121,6 +120,21 @@ it.each(['consent', 'sign', 'decline'])(
     expect(status).toBe(403);
   },
 );
+
+it('tells a signature in the app from one by link in the trail', async () => {
+  const [me, other] = [aRecipient({ email: account.email }), aRecipient()];
+  const { id } = await sendDocument(owner, { recipients: [me, other] });
+  const inApp = await openSigning(server, await appToken(account, id, me));
+  await inApp.consent();
+
+  await inApp.finish();
+  await signAs(server, other);
+
+  expect(await eventsIn(owner, id, 'signed')).toMatchObject([
+    { detail: 'From their Paraph account' },
+    { detail: 'By the link mailed to them' },
+  ]);
+});
 
 describe('a saved signature', () => {
   it('stays in a signed document after it is deleted', async () => {
