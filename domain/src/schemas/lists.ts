@@ -40,7 +40,7 @@ export const documentQuerySchema = documentFilterSchema.extend({
   /** Separated by commas, as a query string carries them. */
   statuses: z
     .string()
-    .transform(list => list.split(','))
+    .transform((list): string[] => list.match(/[^,\s]+/g) ?? [])
     .pipe(documentFilterSchema.shape.statuses.unwrap())
     .optional(),
   /** Where the days of a date range begin and end. */

@@ -7,7 +7,12 @@ import type { CallerUser } from '../platform/auth/caller';
 import type { Services } from '../platform/services';
 import { filterConditions } from './filters';
 import { isPastCursor, toPage } from './keyset';
-import { SUMMARY_COLUMNS, summarise } from './summarise';
+import {
+  DOCUMENT_COLUMNS,
+  RECIPIENTS_COLUMN,
+  summarise,
+  type SummaryRow,
+} from './summaryRows';
 import { visibleParts } from './visibility';
 
 export async function listDocuments(
@@ -23,27 +28,22 @@ export async function listDocuments(
     isPastCursor(cursor, [sortTime, sql`documents.id`], direction),
   ];
 
+  const way = direction === 'asc' ? sql`asc` : sql`desc`;
+  const firstRows = sql`order by sort_time ${way}, id ${way} limit ${limit + 1}`;
+
   // Each part gives its own first rows, and the page is the first of those.
-  const firstRows = visibleParts(user, query.scope)
-    .map(isVisible =>
-      db
-        .selectFrom('documents')
-        .select([...SUMMARY_COLUMNS, sortTime.as('sortTime')])
-        .where(eb => eb.and([isVisible, ...conditions]))
-        .orderBy('sortTime', direction)
-        .orderBy('id', direction)
-        .limit(limit + 1),
-    )
-    .map(part => db.selectFrom(part.as('part')).selectAll())
-    .reduce((all, part) => all.unionAll(part));
-  const rows = await firstRows
-    .orderBy('sortTime', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1)
-    .execute();
+  const parts = visibleParts(user, query.scope).map(
+    isVisible => sql`(
+      select ${DOCUMENT_COLUMNS}, ${sortTime} as sort_time from documents
+      where ${sql.join([isVisible, ...conditions], sql` and `)} ${firstRows})`,
+  );
+  const { rows } = await sql<SummaryRow & { sortTime: Date }>`
+    select *, ${RECIPIENTS_COLUMN}
+    from (${sql.join(parts, sql` union all `)}) as documents ${firstRows}
+  `.execute(db);
 
   const page = toPage(rows, limit, row => [row.sortTime, row.id]);
-  return { ...page, items: await summarise(db, page.items, user, now) };
+  return { ...page, items: page.items.map(row => summarise(row, user, now)) };
 }
 
 function sortTimeOf({ sort, direction }: DocumentQuery): RawBuilder<Date> {

@@ -1,6 +1,7 @@
 import { verdictSchema } from '@paraph/domain/schemas/signing';
 
 import { originOf } from '../platform/auth/caller';
+import { networkOf } from '../platform/auth/network';
 import type { App } from '../platform/http/App';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -32,7 +33,7 @@ export function sealingRoutes(app: App, services: Services): void {
       },
     },
     async request => {
-      await throttle(services, CHECKS, originOf(request).ip);
+      await throttle(services, CHECKS, networkOf(originOf(request)));
       const limits = {
         files: 1,
         fields: 10,

@@ -1,6 +1,6 @@
 import { type PDF, PdfName, type PdfRef } from '@libpdf/core';
-import { checkMark } from '@paraph/domain/rules/fieldText';
 import { sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
+import { checkMark } from '@paraph/domain/rules/fieldText';
 import { groupByPage } from '@paraph/domain/rules/groupByPage';
 import type { Bounds, Size } from '@paraph/domain/rules/ink';
 import type { Field } from '@paraph/domain/schemas/documents';

@@ -90,6 +90,7 @@ describe('the certificate', () => {
   });
 
   it('says how and from where the person signed', () => {
+    expect(lease.words).toContain('Authentication By the link mailed to them');
     expect(lease.words).toContain('Signature, drawn');
     expect(lease.words).toContain('IP address 127.0.0.1 Device node');
   });
@@ -234,6 +235,20 @@ describe('the audit trail', () => {
     const { bytes } = await owner.get(`/documents/${id}/audit`);
 
     expect(await wordsIn(bytes)).toContain(sha256(pdf));
+  });
+
+  it('does not tell where the sealed file was downloaded from', async () => {
+    const { owner, id } = await sealDocumentWith(server);
+    await owner
+      .withHeaders({ 'user-agent': 'Holiday laptop' })
+      .get(`/documents/${id}/file`);
+
+    const words = await wordsIn(
+      (await owner.get(`/documents/${id}/audit`)).bytes,
+    );
+
+    expect(words).toContain('Downloaded');
+    expect(words).not.toContain('Holiday laptop');
   });
 
   it('shows an expired request', async () => {

@@ -102,6 +102,15 @@ it('gives an audit trail during an outage, which says that it has no time stamp'
   );
 });
 
+it('does not seal with a certificate that has expired', async () => {
+  const { id } = await finishDuringOutage('time-stamps');
+  const sealKey = { ...server.services.sealKey, validTo: new Date(0) };
+
+  await expect(
+    sealDocument({ ...server.services, sealKey }, id),
+  ).rejects.toThrow(/certificate has expired/);
+});
+
 describe('a seal job that runs twice at once', () => {
   async function sealTwice() {
     const { owner, id } = await finishDuringOutage('time-stamps');

@@ -5,7 +5,8 @@ import { ACTION_NAMES, utcTime } from './wording';
 export function describeEvents(events: AuditEventRow[]): CertifiedEvent[] {
   const lastDevices = new Map<string | null, string>();
 
-  return events.map(({ at, action, detail, actor, actorEmail, ip, device }) => {
+  return withoutLaterOrigins(events).map(event => {
+    const { at, action, detail, actor, actorEmail, ip, device } = event;
     // A browser's name fills three lines, so it is printed when it changes.
     const deviceText =
       lastDevices.get(actorEmail) === device ? 'same device' : device;
@@ -20,4 +21,15 @@ export function describeEvents(events: AuditEventRow[]): CertifiedEvent[] {
       origin: [actorEmail ?? '', [ip, deviceText].filter(Boolean).join(' · ')],
     };
   });
+}
+
+/** Recipients get the trail too, and may learn only what the certificate told them. */
+function withoutLaterOrigins(events: AuditEventRow[]): AuditEventRow[] {
+  const completion = events.find(({ action }) => action === 'completed');
+
+  return events.map(event =>
+    completion && event.position > completion.position
+      ? { ...event, ip: null, device: null }
+      : event,
+  );
 }

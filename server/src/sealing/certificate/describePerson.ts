@@ -1,18 +1,22 @@
+import type { AuditAction } from '@paraph/domain/schemas/audit';
 import type { Field } from '@paraph/domain/schemas/documents';
-import { isSelfSigned } from '@paraph/domain/rules/parties';
+import type { Signature } from '@paraph/domain/schemas/signatures';
 
-import { partiesOf } from '../../documents/toSummary';
 import type { CertifiedPerson } from '../../pdf/seal/certificate/certificate';
 import type { RecipientRow } from '../../platform/database/tables/documents';
 import { maskPhone } from '../../signing/mask';
 import type { Evidence } from '../loadEvidence';
-import { knownFacts, ROLE_NAMES, STATE_BADGES } from './wording';
+import { knownFacts, ROLE_NAMES, STATE_BADGES, utcTime } from './wording';
+
+// The detail of these events says how the person reached the document.
+const VISITS: AuditAction[] = ['viewed', 'signed', 'reviewed'];
 
 export function describePerson(
   recipient: RecipientRow,
   evidence: Evidence,
 ): CertifiedPerson {
-  const { name, email, role, order, state, disclosureVersion } = recipient;
+  const { name, email, role, order, state, consentedAt, disclosureVersion } =
+    recipient;
   const badge = STATE_BADGES[state];
   const step = evidence.document.enforceOrder ? `, step ${order}` : '';
   const fields = evidence.fields.filter(
@@ -25,11 +29,12 @@ export function describePerson(
     badge,
     facts: knownFacts({
       Role: ROLE_NAMES[role] + step,
-      Authentication: wayIn(recipient, evidence) + codeAskedOf(recipient),
+      Authentication: authenticationOf(recipient, evidence),
       Sent: recipient.sentAt,
       Viewed: recipient.viewedAt,
-      Consented: recipient.consentedAt,
-      Disclosure: disclosureVersion && `Version ${disclosureVersion}`,
+      Consented:
+        consentedAt &&
+        `${utcTime(consentedAt)}, to disclosure ${disclosureVersion}`,
       ...(recipient.completedAt && { [badge.text]: recipient.completedAt }),
       Reason: recipient.declineReason,
       'IP address': recipient.ip,
@@ -39,42 +44,43 @@ export function describePerson(
   };
 }
 
-function wayIn({ role }: RecipientRow, evidence: Evidence): string {
-  if (role === 'in_person') {
-    return `In person, hosted by ${evidence.document.senderName}`;
+function authenticationOf(
+  recipient: RecipientRow,
+  { events }: Evidence,
+): string {
+  const code = codeAskedOf(recipient);
+  const lastVisit = events
+    .filter(
+      ({ recipientId, action }) =>
+        recipientId === recipient.id && VISITS.includes(action),
+    )
+    .at(-1);
+
+  // After a reassignment, earlier visits were somebody else's.
+  if (!recipient.viewedAt || !lastVisit) {
+    return code ? `Not opened. It takes ${code}` : 'Not opened';
   }
-  return isSelfSigned(partiesOf(evidence))
-    ? 'Paraph account with this confirmed email'
-    : 'Private link mailed to this address, or its confirmed Paraph account';
+  return code ? `${lastVisit.detail}, with ${code}` : lastVisit.detail;
 }
 
-function codeAskedOf({ authType, phone }: RecipientRow): string {
-  switch (authType) {
-    case 'none':
-      return '';
-    case 'access_code':
-      return ', and an access code from the sender';
-    case 'email_otp':
-      return ', and a one-time code by email';
-    case 'sms_otp':
-      return `, and a one-time code by SMS to ${maskPhone(phone ?? '')}`;
-  }
+function codeAskedOf({ authType, phone }: RecipientRow): string | null {
+  return {
+    none: null,
+    access_code: 'an access code from the sender',
+    email_otp: 'a one-time code by email',
+    sms_otp: `a one-time code by SMS to ${maskPhone(phone ?? '')}`,
+  }[authType];
 }
 
-/** One example of each way in which the person signed. */
+/** One example of each way in which the person signed, signatures first. */
 function signaturesIn(fields: Field[]): CertifiedPerson['signatures'] {
-  const all = fields.flatMap(({ type, value }) => {
-    if (!value || typeof value === 'string') {
-      return [];
+  const examples = new Map<string, Signature>();
+  for (const kind of ['Signature', 'Initials']) {
+    for (const { type, value } of fields) {
+      if (type === kind.toLowerCase() && value && typeof value !== 'string') {
+        examples.set(`${kind}, ${value.kind}`, value);
+      }
     }
-    const kind = type === 'initials' ? 'Initials' : 'Signature';
-    return { caption: `${kind}, ${value.kind}`, signature: value };
-  });
-  const captions = [...new Set(all.map(({ caption }) => caption))]
-    .sort()
-    .reverse();
-
-  return captions.flatMap(
-    wanted => all.find(({ caption }) => caption === wanted) ?? [],
-  );
+  }
+  return [...examples].map(([caption, signature]) => ({ caption, signature }));
 }

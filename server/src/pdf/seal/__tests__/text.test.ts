@@ -94,6 +94,10 @@ describe('shaping', () => {
     expect((await changedInk(composed, decomposed)).box).toBeNull();
   });
 
+  it('does not turn a clause number into a copyright sign', () => {
+    expect(glyphsOf('7(c)')).toHaveLength(4);
+  });
+
   it('takes Japanese forms for characters beside kana', () => {
     expect(linesOf('直す')[0].runs[0].typeface.name).toContain('JP');
   });

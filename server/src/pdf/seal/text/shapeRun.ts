@@ -62,7 +62,7 @@ function shape(text: string, typeface: Typeface, level: number): Run {
   buffer.setFlags(harfbuzz.BufferFlag.REMOVE_DEFAULT_IGNORABLES);
   buffer.setDirection(readsRightToLeft(level) ? RTL : LTR);
   buffer.guessSegmentProperties();
-  harfbuzz.shape(typeface.font, buffer);
+  harfbuzz.shape(typeface.font, buffer, typeface.features);
 
   const glyphsByStart = new Map<number, Glyph[]>();
   for (const shaped of buffer.getGlyphInfosAndPositions()) {

@@ -14,6 +14,7 @@ export interface Typeface {
   name: string;
   file: string;
   font: harfbuzz.Font;
+  features: harfbuzz.Feature[];
   codePoints: Set<number>;
   ascender: number;
   descender: number;
@@ -65,6 +66,9 @@ export function fontsToTry(preferred: string, text: string): string[] {
   return [preferred, ...ALPHABETS, ...eastAsianFonts(text)];
 }
 
+// Manrope's ligatures change what a text says: "7(c)" would become "7©".
+const NO_LIGATURES = new harfbuzz.Feature('liga', 0);
+
 function parseTypeface(file: string): Typeface {
   const face = new harfbuzz.Face(new harfbuzz.Blob(readFileSync(file)));
   const font = new harfbuzz.Font(face);
@@ -74,6 +78,7 @@ function parseTypeface(file: string): Typeface {
     name: basename(file, '.ttf'),
     file,
     font,
+    features: [TEXT_FONT, BOLD_FONT].includes(file) ? [NO_LIGATURES] : [],
     codePoints: new Set(face.collectUnicodes()),
     ...font.hExtents(),
   };
