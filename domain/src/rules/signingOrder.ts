@@ -41,7 +41,7 @@ export function nextStep(recipients: readonly Ordered[]): number {
   return Math.max(0, ...recipients.map(({ order }) => order)) + 1;
 }
 
-export function sharesStepWithPrevious(
+function sharesStepWithPrevious(
   recipients: readonly Ordered[],
   index: number,
 ): boolean {
