@@ -5,6 +5,9 @@ import { PdfRefusal, tookTooLong } from '../pdf/refusal';
 import type { FileRow } from '../platform/database/tables/files';
 import type { Services } from '../platform/services';
 
+// One TIFF may hold hundreds of pages.
+const IMAGES_TIMEOUT_MS = 180_000;
+
 /** What a file is made from. */
 export type FileSource = Pick<
   FileRow,
@@ -66,6 +69,7 @@ async function joinImages(
   );
   return pdf.run('imagesToPdf', photos, {
     move: photos.map(photo => photo.bytes),
+    timeoutMs: IMAGES_TIMEOUT_MS,
   });
 }
 

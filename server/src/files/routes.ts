@@ -39,6 +39,7 @@ export function fileRoutes(app: App, services: Services): void {
         summary: 'Upload a file',
         description:
           'Send multipart/form-data with one part named `file`, or several if they are photos of one document. While the status is `processing`, ask for the file again.',
+        consumes: ['multipart/form-data'],
         querystring: uploadQuerySchema,
         response,
       },

@@ -1,4 +1,6 @@
 import { pageImageWidth } from '@paraph/domain/rules/pageImages';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import { fileFolder } from '../files/fileKeys';
 import { readWorkingPdf } from '../files/readWorkingPdf';
@@ -6,6 +8,14 @@ import type { ReadyFile } from '../files/readyFile';
 import type { PageInput } from '../pdf/pages/renderPage';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
+
+const PAGE_TASK = { timeoutMs: 30_000 };
+
+// A file's pages are made one at a time, so that a slow file takes only one thread.
+const lanes = new LRUCache<string, LimitFunction>({
+  max: 500,
+  memoMethod: () => pLimit(1),
+});
 
 /** A page of a file that the caller is already known to be allowed to see. */
 export interface FilePage {
@@ -21,13 +31,13 @@ export function pageImage(
 ): Promise<Buffer> {
   const width = pageImageWidth(wantedWidth);
   return makeOnce(services, page, `${width}.webp`, input =>
-    services.pdf.run('renderPage', { ...input, width }),
+    services.pdf.run('renderPage', { ...input, width }, PAGE_TASK),
   );
 }
 
 export function pagePdf(services: Services, page: FilePage): Promise<Buffer> {
   return makeOnce(services, page, 'alone.pdf', input =>
-    services.pdf.run('extractPage', input),
+    services.pdf.run('extractPage', input, PAGE_TASK),
   );
 }
 
@@ -36,7 +46,7 @@ export async function pageText(
   page: FilePage,
 ): Promise<string> {
   const text = await makeOnce(services, page, 'text.txt', input =>
-    services.pdf.run('readPageText', input),
+    services.pdf.run('readPageText', input, PAGE_TASK),
   );
   return text.toString();
 }
@@ -55,8 +65,11 @@ async function makeOnce(
   if (await storage.has(key)) {
     return storage.read(key);
   }
-  const pdf = await readWorkingPdf(storage, file.workingKey);
-  const made = Buffer.from(await make({ pdf, page }));
+  const inLane = lanes.memo(file.id);
+  const made = await inLane(async () => {
+    const pdf = await readWorkingPdf(storage, file.workingKey);
+    return Buffer.from(await make({ pdf, page }));
+  });
   await storage.write(key, made);
   return made;
 }

@@ -6,19 +6,22 @@ import 'sharp';
 
 import {
   movableBuffers,
+  type TaskCall,
   type TaskInput,
   type TaskName,
   type TaskOutcome,
   type TaskResult,
 } from './messages';
-import { PdfRefusal, tookTooLong } from './refusal';
+import { PdfRefusal } from './refusal';
+import { withWatchdog } from './watchdog';
 
 // Two at least, so that a hung task holds up no other. Three at most, because
 // each thread has its own copy of the PDF libraries.
 const MAX_THREADS = availableParallelism() > 2 ? 3 : 2;
-const SPARE_THREAD_IDLE_MS = 20_000;
-const MAX_HEAP_MB = 512;
+const IDLE_MS = 30_000;
+const MAX_IDLE_BYTES = 300 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 60_000;
+const LONGER_THAN_ANY_TASK_MS = 600_000;
 
 export interface RunOptions {
   /** Bytes of the input to move, not copy. They are empty afterwards. */
@@ -37,40 +40,87 @@ export interface PdfPool {
 }
 
 export function createPdfPool(): PdfPool {
-  const threads = new Piscina<unknown, unknown>({
-    filename: new URL('./pdfWorker.js', import.meta.url).href,
-    minThreads: 1,
-    maxThreads: MAX_THREADS,
-    idleTimeout: SPARE_THREAD_IDLE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-    // A thread that blocks while it waits never collects its garbage.
-    atomics: 'disabled',
-    recordTiming: false,
-  });
-  // Tasks queue here, not in Piscina, so that waiting does not use up their time.
-  const whenThreadIsFree = pLimit(MAX_THREADS);
+  return new ThreadPool();
+}
 
-  async function runNow<Name extends TaskName>(
+class ThreadPool implements PdfPool {
+  private threads = startThreads();
+  private isClosed = false;
+  // Tasks queue here, not in Piscina, so that waiting does not use up their time.
+  private readonly whenThreadIsFree = pLimit(MAX_THREADS);
+  private idleTimer?: NodeJS.Timeout;
+
+  async run<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,
-    { move = [], timeoutMs = DEFAULT_TIMEOUT_MS }: RunOptions = {},
+    options: RunOptions = {},
   ): Promise<TaskResult<Name>> {
-    const signal = AbortSignal.timeout(timeoutMs);
-    const outcome = (await threads
-      .run({ name, input }, { signal, transferList: movableBuffers(move) })
-      .catch((error: unknown) => {
-        throw signal.aborted ? tookTooLong() : error;
-      })) as TaskOutcome<Name>;
-
+    const outcome = await this.whenThreadIsFree(() =>
+      this.runNow({ name, input }, options),
+    );
     if ('refusal' in outcome) {
       throw new PdfRefusal(outcome.refusal);
     }
     return outcome.result;
   }
 
-  return {
-    run: (name, input, options) =>
-      whenThreadIsFree(() => runNow(name, input, options)),
-    close: () => threads.destroy(),
-  };
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.threads.destroy();
+  }
+
+  private async runNow<Name extends TaskName>(
+    call: TaskCall<Name>,
+    { move = [], timeoutMs = DEFAULT_TIMEOUT_MS }: RunOptions,
+  ): Promise<TaskOutcome<Name>> {
+    if (this.isClosed) {
+      throw new Error('The PDF pool is closed.');
+    }
+    try {
+      return (await withWatchdog(timeoutMs, signal =>
+        this.threads.run(call, { signal, transferList: movableBuffers(move) }),
+      )) as TaskOutcome<Name>;
+    } catch (error) {
+      // A crash inside PDFium leaves its memory in no state for the next task.
+      if (!(error instanceof PdfRefusal)) {
+        this.replaceThreads();
+      }
+      throw error;
+    } finally {
+      clearTimeout(this.idleTimer);
+      this.idleTimer = setTimeout(() => this.shrink(), IDLE_MS).unref();
+    }
+  }
+
+  /** WebAssembly memory is given back only when its thread ends. */
+  private shrink(): void {
+    if (process.memoryUsage.rss() > MAX_IDLE_BYTES) {
+      this.replaceThreads();
+    }
+  }
+
+  /** The old threads still finish their tasks. */
+  private replaceThreads(): void {
+    if (!this.isClosed) {
+      void this.threads.close();
+      this.threads = startThreads();
+    }
+  }
+}
+
+function startThreads(): Piscina<unknown, unknown> {
+  return new Piscina({
+    filename: new URL('./pdfWorker.js', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: MAX_THREADS,
+    idleTimeout: IDLE_MS / 2,
+    closeTimeout: LONGER_THAN_ANY_TASK_MS,
+    resourceLimits: {
+      maxOldGenerationSizeMb: 512,
+      maxYoungGenerationSizeMb: 24,
+    },
+    // A thread that blocks while it waits never collects its garbage.
+    atomics: 'disabled',
+    recordTiming: false,
+  });
 }

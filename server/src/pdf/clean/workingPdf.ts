@@ -1,4 +1,4 @@
-import type { PDF } from '@libpdf/core';
+import { PDF } from '@libpdf/core';
 import type { Box } from '@paraph/domain/schemas/fields';
 import type { PageSize } from '@paraph/domain/schemas/files';
 
@@ -22,6 +22,13 @@ export interface WorkingPdf {
   /** Only an uploaded PDF can have had either. */
   wasSigned?: boolean;
   hadAttachments?: boolean;
+}
+
+/** Without libpdf's title "Untitled", which viewers would show in place of the file's name. */
+export function emptyPdf(): PDF {
+  const pdf = PDF.create();
+  pdf.setMetadata({ title: '', author: '' });
+  return pdf;
 }
 
 export function pageSizesOf(pdf: PDF): PageSize[] {

@@ -1,9 +1,9 @@
-import { PDF, type PDFImage } from '@libpdf/core';
+import type { PDF, PDFImage } from '@libpdf/core';
 import type { Size } from '@paraph/domain/rules/ink';
 import type { Sharp } from 'sharp';
 
 import { normalisePages } from '../clean/normalisePages';
-import { pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
+import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
 import { assertPageLimit, damaged, PdfRefusal } from '../refusal';
 import { openImage } from './openImage';
 import { embedRgbPng, readChunks } from './png';
@@ -22,7 +22,7 @@ export interface Photo {
 
 /** One page for each image. Only pixels are kept, so location data is not. */
 export async function imagesToPdf(photos: Photo[]): Promise<WorkingPdf> {
-  const pdf = PDF.create();
+  const pdf = emptyPdf();
   for (const photo of photos) {
     await addPhoto(pdf, photo).catch((error: unknown) => {
       throw error instanceof PdfRefusal ? error : damaged('image');

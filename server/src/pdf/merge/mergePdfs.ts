@@ -1,7 +1,7 @@
 import { PDF, PdfNull, PdfRef } from '@libpdf/core';
 
 import { savePdf } from '../clean/savePdf';
-import { pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
+import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
 import { refTo, replaceEverywhere, resolverOf } from '../objects';
 import { mergeLayers } from './mergeLayers';
 import { mergeTags } from './mergeTags';
@@ -11,7 +11,7 @@ export type MergePart = Pick<WorkingPdf, 'pdf' | 'formFields'>;
 
 /** Joins working PDFs. libpdf's own merging would break links and drop tags and layers. */
 export async function mergePdfs(parts: MergePart[]): Promise<WorkingPdf> {
-  const merged = PDF.create();
+  const merged = emptyPdf();
   const formFields: WorkingPdf['formFields'] = [];
 
   for (const part of parts) {

@@ -1,36 +1,69 @@
 import { readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import { makeStruct, pdfium, wasm } from '../pdfium';
 import { notoSans } from '../seal/text/typefaces';
 
-// By Windows character set, which also serves as the font's handle.
-const FONT_FILES = new Map([
-  [128, notoSans('JP')],
-  [129, notoSans('KR')],
-  [134, notoSans('SC')],
-  [136, notoSans('SC')],
-]);
+// PDFium describes a font in the terms of Windows.
+const EAST_ASIAN_CHARSETS: Partial<Record<number, string>> = {
+  128: 'JP',
+  129: 'KR',
+  134: 'SC',
+  136: 'SC',
+};
+const SYMBOL_CHARSET = 2;
+const FIXED_PITCH = 1 << 0;
+const SERIF = 1 << 4;
+const SEMIBOLD = 600;
 
 const NONE = 0;
 const WHOLE_FILE = 0;
 
+const packages = createRequire(import.meta.url);
+
+/** A font's handle is its place here, counted from 1. */
+const offered: string[] = [];
+
+/** These have the widths of Courier New, Times New Roman and Arial. */
+function familyFor(traits: number): string {
+  if (traits & FIXED_PITCH) {
+    return 'Cousine';
+  }
+  return traits & SERIF ? 'Tinos' : 'Arimo';
+}
+
+function europeanFont(weight: number, italic: number, traits: number): string {
+  const family = familyFor(traits);
+  const style =
+    (weight >= SEMIBOLD ? '700Bold' : '400Regular') + (italic ? '_Italic' : '');
+  return packages.resolve(
+    `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`,
+  );
+}
+
 function mapFont(
   _self: number,
-  _weight: number,
-  _italic: number,
+  weight: number,
+  italic: number,
   charset: number,
+  traits: number,
 ): number {
-  return FONT_FILES.has(charset) ? charset : NONE;
+  if (charset === SYMBOL_CHARSET) {
+    return NONE;
+  }
+  const script = EAST_ASIAN_CHARSETS[charset];
+  const file = script ? notoSans(script) : europeanFont(weight, italic, traits);
+  return offered.indexOf(file) + 1 || offered.push(file);
 }
 
 function getFontData(
   _self: number,
-  font: number,
+  handle: number,
   table: number,
   into: number,
   room: number,
 ): number {
-  const file = FONT_FILES.get(font);
+  const file = offered[handle - 1];
   if (!file || table !== WHOLE_FILE) {
     return 0;
   }
@@ -42,8 +75,8 @@ function getFontData(
 }
 
 /**
- * Chinese, Japanese and Korean PDFs often leave their fonts to the viewer.
- * PDFium has none of those built in, and would draw such text as nothing.
+ * Many PDFs leave common fonts to the viewer. PDFium's own have only the letters
+ * of western Europe, and it would draw any other as nothing.
  */
 export function offerFallbackFonts(): void {
   // The members of FPDF_SYSFONTINFO, in order.

@@ -1,0 +1,58 @@
+import { afterAll, expect, it } from 'vitest';
+
+import { createPdfPool } from '../pool';
+import { PdfRefusal } from '../refusal';
+import { rawPdf, stream } from './support/rawPdf';
+
+const pool = createPdfPool();
+afterAll(() => pool.close());
+
+// It paints half the page 200,000 times over.
+const endless = {
+  pdf: rawPdf({
+    content: '/Paint Do '.repeat(2000),
+    resources: '/XObject<</Paint 5 0 R>>',
+    objects: [
+      stream(
+        '0 0 m 612 0 l 300 792 l f '.repeat(100),
+        '/Subtype/Form/BBox[0 0 612 792]',
+      ),
+    ],
+  }),
+  page: 1,
+  width: 2400,
+};
+
+it('brings a refusal back from a worker as a refusal', async () => {
+  const error = await pool.run('cleanPdf', Buffer.from('%PDF-')).catch(e => e);
+
+  expect(error).toBeInstanceOf(PdfRefusal);
+  expect(error.reply.code).toBe('file_damaged');
+});
+
+it('moves the bytes that it is told to', async () => {
+  const pdf = new Uint8Array(rawPdf({ content: ' '.repeat(100_000) }));
+
+  await pool.run('cleanPdf', pdf, { move: [pdf] });
+
+  expect(pdf).toHaveLength(0);
+});
+
+it('stops a task that runs out of time', async () => {
+  const hung = pool.run('renderPage', endless, { timeoutMs: 200 });
+
+  await expect(hung).rejects.toMatchObject({
+    reply: { code: 'file_too_slow' },
+  });
+});
+
+it('finishes the tasks that waited behind hung ones', async () => {
+  const hung = [1, 2, 3].map(() =>
+    pool.run('renderPage', endless, { timeoutMs: 200 }),
+  );
+  const waiting = pool.run('readPageText', { pdf: rawPdf(), page: 1 });
+
+  await Promise.allSettled(hung);
+
+  expect(await waiting).toBe('Lease');
+});
