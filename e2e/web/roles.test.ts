@@ -43,7 +43,8 @@ describe.each(SCREENS)('on a %s', (_name, screen) => {
     const { id, link } = await site.send({ recipients });
     const reviewer = await site.visit(link, screen);
 
-    await reviewer.tap('e-signature disclosure', 'Agree and start', 'Approve');
+    await reviewer.tap('e-signature disclosure', 'Agree and start');
+    await reviewer.tap('Approve', 'Approve document');
 
     await reviewer.sees('Others still have to finish');
     const document = await readDocument(site.sender, id);

@@ -121,7 +121,7 @@ export function inkBounds(strokes: Strokes): Bounds {
 }
 
 /** In points: a ballpoint's line, finer in a small field. */
-export function penWidthFor(box: Size): number {
+function penWidthFor(box: Size): number {
   const shortSide = Math.min(box.width, box.height);
 
   return Math.min(0.6 + shortSide / 60, 1.8, shortSide / 4);

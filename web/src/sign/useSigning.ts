@@ -1,3 +1,4 @@
+import { actionForPress } from '@paraph/domain/rules/fieldPress';
 import { formatDateSigned } from '@paraph/domain/rules/fieldText';
 import {
   startWalkthrough,
@@ -8,7 +9,6 @@ import {
 import {
   currentField,
   finishRequest,
-  isFilled,
   nextRequiredField,
   signatureKindOf,
 } from '@paraph/domain/rules/walkthroughSelectors';
@@ -39,7 +39,6 @@ export interface Signing {
   /** For the control in the footer that fills the current field. */
   controlRef: (control: HTMLElement | null) => void;
   goTo: (field: Field) => void;
-  /** Does what a tap on a field means: sign it, tick it, or go to it. */
   press: (field: Field) => void;
   answer: (field: Field, value: string) => void;
   unsign: (field: Field) => void;
@@ -111,16 +110,15 @@ export function useSigning(
   }
 
   function press(field: Field): void {
-    const kind = signatureKindOf(field);
+    const action = actionForPress(walk, field);
 
-    if (field.type === 'checkbox') {
-      answer(field, String(!isFilled(walk, field)));
-    } else if (!kind || isFilled(walk, field)) {
-      visit(field.id);
-    } else if (walk.entries.adopted[kind]) {
-      applyAndFollow({ type: 'sign', fieldId: field.id });
-    } else {
+    if (!action) {
       openPad(field);
+    } else if (action.type === 'answer') {
+      // The page holds still while a row of boxes is ticked.
+      apply(action);
+    } else {
+      applyAndFollow(action);
     }
   }
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { actionForPress } from '../fieldPress';
 import { startWalkthrough, walkthroughReducer } from '../walkthrough';
 import {
   canFinish,
@@ -168,6 +169,23 @@ describe('signatures', () => {
 
   it('suggest the first letters of a name as initials', () => {
     expect(suggestedText('initials', 'élise  (Example) Tenant')).toBe('ÉET');
+  });
+});
+
+describe('a tap', () => {
+  const tap = walk => actionForPress(walk, walk.fields[0]);
+  const oneSignature = walkThrough({ a: 'signature' });
+
+  it('asks for the pad until a signature is adopted', () => {
+    expect(tap(oneSignature)).toBeNull();
+  });
+
+  it('signs with the adopted signature', () => {
+    expect(tap(after(oneSignature, adopt(DRAWN)))).toEqual(sign('a'));
+  });
+
+  it('ticks a box', () => {
+    expect(tap(walkThrough({ a: 'checkbox' }))).toEqual(answer('a', 'true'));
   });
 });
 

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
 import type { Action } from '../../hooks/useAction';
 import { useFocusIfLost } from '../../hooks/useFocusIfLost';
 import './footer.css';
@@ -16,6 +17,14 @@ export function ReviewBar({
   onDecline,
 }: ReviewBarProps): ReactElement {
   const promptRef = useFocusIfLost<HTMLParagraphElement>();
+  // Approve appears where Agree was, so one tap too many must not be final.
+  const [isConfirming, setConfirming] = useState(false);
+  const goBack = (): void => setConfirming(false);
+
+  function confirm(): void {
+    setConfirming(false);
+    approve.run();
+  }
 
   return (
     <>
@@ -29,18 +38,24 @@ export function ReviewBar({
           <Button variant='secondary' onClick={onDecline}>
             Decline
           </Button>
-          <Button
-            busy={approve.busy}
-            onClick={({ detail: clicksInARow }) => {
-              // This button takes the place of Agree, under the same finger.
-              if (clicksInARow < 2) {
-                approve.run();
-              }
-            }}>
+          <Button busy={approve.busy} onClick={() => setConfirming(true)}>
             Approve
           </Button>
         </div>
       </div>
+      {isConfirming && (
+        <Sheet title='Approve this document?' onClose={goBack}>
+          <div className='stack'>
+            <p className='muted'>
+              Your approval goes on the certificate and cannot be undone.
+            </p>
+            <Button onClick={confirm}>Approve document</Button>
+            <Button variant='secondary' onClick={goBack}>
+              Go back
+            </Button>
+          </div>
+        </Sheet>
+      )}
     </>
   );
 }

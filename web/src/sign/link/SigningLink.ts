@@ -74,9 +74,7 @@ export class SigningLink {
   async consent(): Promise<void> {
     const body = { version: DISCLOSURE.version };
     await this.requestDocument('/consent', { body });
-
-    const { session } = this.state;
-    this.update({ session: session && { ...session, consented: true } });
+    this.update({ hasAgreed: true });
   }
 
   keepEntries(entries: Entries): void {

@@ -4,6 +4,8 @@ import type { SigningSession } from '@paraph/domain/schemas/signing';
 /** What outlives a reload. It ends with the tab, as computers are shared. */
 export interface Kept {
   session: SigningSession | null;
+  /** Only a press sets this, so that no button changes under a finger. */
+  hasAgreed: boolean;
   entries: Entries | null;
   /** A phone may reload the page while its owner fetches the code. */
   awaitsCode: boolean;
@@ -11,6 +13,7 @@ export interface Kept {
 
 export const NOTHING_KEPT: Kept = {
   session: null,
+  hasAgreed: false,
   entries: null,
   awaitsCode: false,
 };
@@ -28,10 +31,10 @@ export function readKept(token: string): Kept {
 
 export function keep(
   token: string,
-  { session, entries, awaitsCode }: Kept,
+  { session, hasAgreed, entries, awaitsCode }: Kept,
 ): void {
   try {
-    const json = JSON.stringify({ session, entries, awaitsCode });
+    const json = JSON.stringify({ session, hasAgreed, entries, awaitsCode });
     sessionStorage.setItem(keyOf(token), json);
   } catch {
     // A browser that blocks storage can still sign, in one go.

@@ -34,7 +34,7 @@ export function DocumentScreen({
   link,
   document,
 }: DocumentScreenProps): ReactElement {
-  const { invitation, session } = link.state;
+  const { invitation, hasAgreed } = link.state;
   const reader = useRef<ReaderHandle>(null);
   const signing = useSigning(link, document, reader);
   const download = useDownload(link, 'file');
@@ -43,7 +43,6 @@ export function DocumentScreen({
   useOpenOnFirstPress(link);
 
   const { walk, pad } = signing;
-  const hasConsented = session?.consented ?? false;
   const closeSheet = (): void => setSheet(null);
   const askToDecline = (): void => setSheet('decline');
   const readDisclosure = (): void => setSheet('disclosure');
@@ -96,13 +95,13 @@ export function DocumentScreen({
             walk={walk}
             page={page}
             size={size}
-            onPress={hasConsented ? signing.press : readDisclosure}
+            onPress={hasAgreed ? signing.press : readDisclosure}
           />
         )}
       />
       <section className='signing-footer' aria-label='Your next step'>
         <Banner message={download.error} />
-        {hasConsented ? (
+        {hasAgreed ? (
           task
         ) : (
           <ConsentBar
@@ -129,7 +128,7 @@ export function DocumentScreen({
       {sheet === 'disclosure' && (
         <DisclosureSheet
           sender={document.sender}
-          onAgree={hasConsented ? undefined : agreeInSheet}
+          onAgree={hasAgreed ? undefined : agreeInSheet}
           onClose={closeSheet}
         />
       )}
