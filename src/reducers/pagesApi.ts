@@ -8,6 +8,10 @@ interface PageAddress {
   page: number;
 }
 
+// A file never changes, so only a failed query is worth asking again.
+const untilAnswered = (reply: unknown): 'Documents'[] =>
+  reply ? [] : ['Documents'];
+
 export const { usePageTextQuery, useSuggestionsQuery } = api.injectEndpoints({
   endpoints: build => ({
     pageText: build.query<PageText, PageAddress>({
@@ -15,9 +19,11 @@ export const { usePageTextQuery, useSuggestionsQuery } = api.injectEndpoints({
         url: `${basePath}/pages/${page}/text`,
         bearer,
       }),
+      providesTags: untilAnswered,
     }),
     suggestions: build.query<{ items: Suggestion[] }, string>({
       query: fileId => ({ url: `/files/${fileId}/suggestions` }),
+      providesTags: untilAnswered,
     }),
   }),
 });

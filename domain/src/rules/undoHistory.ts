@@ -1,9 +1,6 @@
 export const MAX_UNDO_STEPS = 50;
 
-/**
- * The states before and after the present one, nearest first. The present
- * state stays with its owner, so that there is no second copy to keep in step.
- */
+/** The states before and after the present one, nearest first. */
 export interface UndoHistory<State> {
   past: readonly State[];
   future: readonly State[];

@@ -9,8 +9,6 @@ import { InkView } from './InkView';
 import type { ShownPage } from './shownPage';
 import { SignatureView } from './SignatureView';
 
-const PRINTED_LETTER_WIDTH = 0.54;
-
 interface FieldValueViewProps {
   field: Pick<Field, 'type' | 'w' | 'h'>;
   value: FieldValue;
@@ -37,7 +35,6 @@ export function FieldValueView({
       text={value}
       setting={FIELD_TEXT}
       fontFamily={FONTS.medium}
-      letterWidth={PRINTED_LETTER_WIDTH}
       {...room}
     />
   );

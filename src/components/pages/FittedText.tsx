@@ -1,44 +1,64 @@
 import { fitTextSize, type TextStyle } from '@paraph/domain/rules/fieldText';
 import type { Size } from '@paraph/domain/rules/ink';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
+
+const SAMPLE_LETTERS = 120;
+const SAMPLE_SIZE = 20;
+const RULER = { width: 2 * SAMPLE_LETTERS * SAMPLE_SIZE, opacity: 0 };
+
+/** How many lines a text takes if a line holds this many letters. */
+function countLines(text: string, lineLength: number): number {
+  let lines = 0;
+  for (const paragraph of text.split('\n')) {
+    let used = Infinity;
+    for (const { length } of paragraph.split(' ')) {
+      used += 1 + length;
+      if (used > lineLength) {
+        lines += Math.max(1, Math.ceil(length / lineLength));
+        used = length % lineLength;
+      }
+    }
+  }
+  return lines;
+}
 
 interface FittedTextProps {
   text: string;
   setting: TextStyle;
   fontFamily: string;
-  /** The font's average letter, as a fraction of its size. */
-  letterWidth: number;
   /** In points. */
   size: Size;
   magnification: number;
 }
 
 /**
- * Text set as the seal will set it. The phone cannot measure text before it
- * draws it, so the size is an estimate that the platform shrinks if need be.
+ * Text set as the seal will set it. The phone measures only what it lays out,
+ * so an unseen sample gives the average letter. Where lines break otherwise
+ * than that predicts, the platform shrinks the text a little more.
  */
 export function FittedText({
   text,
   setting,
   fontFamily,
-  letterWidth,
   size,
   magnification,
 }: FittedTextProps): ReactNode {
-  const countLines = (fontSize: number, width: number): number =>
-    text
-      .split('\n')
-      .map(
-        ({ length }) =>
-          Math.ceil((length * letterWidth * fontSize) / width) || 1,
-      )
-      .reduce((sum, lines) => sum + lines);
-  const fontSize = fitTextSize(setting, size, countLines) ?? setting.minSize;
+  const sample = text.slice(0, SAMPLE_LETTERS).replace(/\s/g, ' ');
+  const [sampleWidth, setSampleWidth] = useState(
+    (sample.length * SAMPLE_SIZE) / 2,
+  );
+  // One is added, because the measured width may have been rounded down.
+  const letterWidth = (sampleWidth + 1) / SAMPLE_SIZE / (sample.length || 1);
+  const fontSize =
+    fitTextSize(setting, size, (tried, width) =>
+      countLines(text, width / (tried * letterWidth)),
+    ) ?? setting.minSize;
   const room = Math.floor(size.height / (fontSize * setting.lineHeight));
 
   return (
     <View
+      pointerEvents='none'
       className='justify-center'
       style={{
         width: size.width * magnification,
@@ -60,6 +80,16 @@ export function FittedText({
         }}>
         {text}
       </Text>
+      <View aria-hidden className='absolute inset-0 overflow-hidden'>
+        <View className='flex-row' style={RULER}>
+          <Text
+            allowFontScaling={false}
+            style={{ fontFamily, fontSize: SAMPLE_SIZE }}
+            onLayout={event => setSampleWidth(event.nativeEvent.layout.width)}>
+            {sample}
+          </Text>
+        </View>
+      </View>
     </View>
   );
 }

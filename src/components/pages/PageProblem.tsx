@@ -26,17 +26,17 @@ export function PageProblem({
   const cause = waitsForNetwork ? t('loadsOnline') : error?.message;
 
   return (
-    <View className='absolute inset-0 items-center gap-2 bg-paper px-6 pt-16'>
+    <View className='absolute inset-0 items-center gap-1 bg-paper px-4 pt-10'>
       <Icon
         name={waitsForNetwork ? 'cloud-off-outline' : 'file-alert-outline'}
         size={32}
         colour='pen'
       />
-      <Text weight='bold' colour='pen' className='text-center'>
+      <Text size={14} weight='bold' colour='pen' className='text-center'>
         {t(waitsForNetwork ? 'notOnPhone' : 'failed', { page })}
       </Text>
       {!!cause && (
-        <Text size={14} colour='pen' className='text-center'>
+        <Text size={12} colour='pen' className='text-center'>
           {cause}
         </Text>
       )}

@@ -7,8 +7,6 @@ import { type ReactNode, useMemo } from 'react';
 import { FittedText } from './FittedText';
 import { InkView } from './InkView';
 
-const HANDWRITTEN_LETTER_WIDTH = 0.44;
-
 interface DrawnSignatureProps {
   strokes: Strokes;
   size: Size;
@@ -53,7 +51,6 @@ export function SignatureView({
       text={signature.text}
       setting={TYPED_SIGNATURE}
       fontFamily={HANDWRITING_FONTS[signature.font]}
-      letterWidth={HANDWRITTEN_LETTER_WIDTH}
       size={size}
       magnification={magnification}
     />

@@ -11,6 +11,10 @@ import {
 import { launchApp } from '../../../../e2e/app/support/launchApp';
 import { useServer } from '../../../../e2e/app/support/server';
 import {
+  layOutReader,
+  performAction,
+} from '../../../components/pages/__tests__/support/pageGestures';
+import {
   cachedPages,
   findPrintedPage,
 } from '../../../components/pages/__tests__/support/shownPages';
@@ -89,4 +93,14 @@ it('says which pages there are when a jump goes past the last', async () => {
   await tap('Go');
 
   expect(screen.getByText('Enter a page from 1 to 2.')).toBeOnTheScreen();
+});
+
+it('lets a screen reader turn the page', async () => {
+  await openDetail();
+  await tap('Read document');
+  await layOutReader();
+
+  await performAction(screen.getByLabelText('Go to page'), 'next');
+
+  expect(await screen.findByText('Page 2 of 2')).toBeOnTheScreen();
 });

@@ -1,16 +1,14 @@
 import { centreOf } from '@paraph/domain/rules/fieldGeometry';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { choose, fillIn, tap } from '../../../../e2e/app/support/actions';
 import { field } from '../../../../e2e/app/support/documents';
 import { useServer } from '../../../../e2e/app/support/server';
+import { performAction } from '../../../components/pages/__tests__/support/pageGestures';
 import { fieldsOnScreen, openEditor, twoSigners } from './support/openEditor';
 import { placeField } from './support/placeField';
 
 const server = useServer();
-
-const perform = (element, actionName) =>
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 
 describe('suggested fields', () => {
   it('reach Review in two taps, each block with its own signer', async () => {
@@ -157,6 +155,19 @@ describe('fields that need typing', () => {
   });
 });
 
+it('has Next bring an unfinished field on page 60 into view', async () => {
+  const [tenant] = twoSigners();
+  const fields = [field(tenant), field(tenant, { type: 'dropdown', page: 60 })];
+  await openEditor(server, { pages: 80, recipients: [tenant], fields });
+
+  await tap('Next');
+
+  expect(await screen.findByText('Page 60 of 80')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/on page 60 needs at least one option/),
+  ).toBeOnTheScreen();
+});
+
 describe('signers', () => {
   it('has Next lead to the signer who has no signature field', async () => {
     const recipients = twoSigners();
@@ -187,11 +198,32 @@ describe('signers', () => {
 it('adds, moves and resizes a field through accessibility actions', async () => {
   const { savedFields } = await openEditor(server);
 
-  await perform(screen.getByRole('button', { name: 'Signature' }), 'activate');
-  await perform(fieldsOnScreen()[0], 'right');
-  await perform(fieldsOnScreen()[0], 'taller');
+  await performAction(
+    screen.getByRole('button', { name: 'Signature' }),
+    'activate',
+  );
+  await performAction(fieldsOnScreen()[0], 'right');
+  await performAction(fieldsOnScreen()[0], 'taller');
 
   const [saved] = await savedFields();
   expect(centreOf(saved).x * 612).toBeCloseTo(306 + 12);
   expect(saved.h * 792).toBeCloseTo(40 + 12);
+});
+
+it("offers no undo that would drop another device's edit", async () => {
+  const { app, account, draftId, savedFields } = await openEditor(server);
+  await placeField('Signature');
+  const fields = await savedFields();
+  await act(() => app.network.goOffline());
+  const draft = await account.get(`/documents/${draftId}`);
+  await account.put(`/documents/${draftId}`, {
+    ...draft,
+    updatedAt: new Date().toISOString(),
+    fields: [...fields, field(draft.recipients[0], { type: 'initials' })],
+  });
+
+  await act(() => app.network.restore());
+  await screen.findByLabelText('Initials for Example Tenant');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });

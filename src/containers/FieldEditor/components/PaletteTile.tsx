@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -18,6 +19,7 @@ import { type Tool, TOOL_ICONS, typeOf } from '../tools';
 // A drag towards the pages takes the tool. One along the palette scrolls it.
 const TOWARDS_PAGES: [number, number] = [-6, 6];
 const ALONG_PALETTE: [number, number] = [-14, 14];
+const DIMMED = 0.35;
 const ACTIVATE = [{ name: 'activate' }];
 
 interface PaletteTileProps {
@@ -37,9 +39,9 @@ export function PaletteTile({
   const { armed, arm, place, signer } = editor.placing;
   const isArmed = armed?.tool === tool;
   const isUsable = tool === 'senderText' || signer !== undefined;
-  const isLifted = useSharedValue(false);
+  const opacity = useSharedValue(1);
   const dimming = useAnimatedStyle(() => ({
-    opacity: isLifted.get() || !isUsable ? 0.35 : 1,
+    opacity: isUsable ? opacity.get() : DIMMED,
   }));
 
   const drag = useMemo(() => {
@@ -48,13 +50,13 @@ export function PaletteTile({
       .withTestId(`palette-${tool}`)
       .enabled(isUsable)
       .maxPointers(1)
-      .onStart(() => isLifted.set(true))
+      .onStart(() => opacity.set(DIMMED))
       .onUpdate(({ absoluteX, absoluteY }) =>
         hover(type, { x: absoluteX, y: absoluteY }),
       )
       .onEnd((_event, isDropped) => {
         const landing = live.get();
-        isLifted.set(false);
+        opacity.set(withTiming(1));
         live.set(null);
         if (isDropped && landing?.fieldId === null) {
           scheduleOnRN(place, tool, landing);
@@ -63,7 +65,14 @@ export function PaletteTile({
     return isSideways
       ? pan.activeOffsetX(TOWARDS_PAGES).failOffsetY(ALONG_PALETTE)
       : pan.activeOffsetY(TOWARDS_PAGES).failOffsetX(ALONG_PALETTE);
-  }, [tool, isUsable, isSideways, isLifted, live, hover, place]);
+  }, [tool, isUsable, isSideways, opacity, live, hover, place]);
+
+  function toggle(): void {
+    // The end of a drag is not a press.
+    if (opacity.get() === 1) {
+      arm(isArmed ? null : { tool });
+    }
+  }
 
   return (
     <GestureDetector gesture={drag}>
@@ -76,7 +85,7 @@ export function PaletteTile({
           onAccessibilityAction={() => editor.placeInMiddle(tool)}
           onAccessibilityTap={() => editor.placeInMiddle(tool)}
           disabled={!isUsable}
-          onPress={() => arm(isArmed ? null : { tool })}>
+          onPress={toggle}>
           <View
             className={clsx(
               'items-center gap-1 px-1 py-1',

@@ -32,7 +32,7 @@ export function Thumbnails({ editor, isSideways }: ThumbnailsProps): ReactNode {
     <View
       className={clsx(
         'border-line bg-surface',
-        isSideways ? 'border-r px-1.5' : 'border-b pb-1.5',
+        isSideways ? 'border-r px-1.5' : 'border-b py-1',
       )}>
       <FlatList
         // A list cannot change its direction once it is mounted.

@@ -6,7 +6,6 @@ import {
   remember,
   type Timeline,
   undo,
-  type UndoHistory,
 } from '@paraph/domain/rules/undoHistory';
 import {
   type DraftField,
@@ -33,11 +32,12 @@ export function useFieldEdits(
   fields: DraftField[],
   save: (fields: DraftField[]) => void,
 ): FieldEdits {
-  const [history, setHistory] =
-    useState<UndoHistory<DraftField[]>>(EMPTY_HISTORY);
+  const [last, setLast] = useState<Timeline<DraftField[]> | null>(null);
+  // Fields that came from another device end the history: undo would drop them.
+  const history = last?.present === fields ? last.history : EMPTY_HISTORY;
 
   function goTo(timeline: Timeline<DraftField[]>): void {
-    setHistory(timeline.history);
+    setLast(timeline);
     save(timeline.present);
   }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -86,3 +86,14 @@ export async function pinch({ x, y }, scale) {
   await fingers.move({ ...between, scale });
   await fingers.lift();
 }
+
+/** Gives the reader the room that it has in the editor, 390 wide. */
+export async function layOutReader() {
+  await fireEvent(await screen.findByTestId('page-reader'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 520 } },
+  });
+  await nextFrame();
+}
+
+export const performAction = (element, actionName) =>
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });

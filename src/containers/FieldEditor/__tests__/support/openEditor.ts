@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAccount } from '../../../../../e2e/app/support/accounts';
 import { tap } from '../../../../../e2e/app/support/actions';
@@ -7,9 +7,7 @@ import {
   recipient,
 } from '../../../../../e2e/app/support/documents';
 import { launchApp } from '../../../../../e2e/app/support/launchApp';
-import { nextFrame } from '../../../../components/pages/__tests__/support/pageGestures';
-
-const STAGE = { x: 0, y: 0, width: 390, height: 520 };
+import { layOutReader } from '../../../../components/pages/__tests__/support/pageGestures';
 
 export const twoSigners = () => [
   recipient({ name: 'Example Landlord' }),
@@ -24,14 +22,12 @@ export async function openEditor(server, details = {}) {
   await act(() => app.script.openLink(`paraph://open/documents/${id}`));
   await tap('Continue editing');
   await tap('Next');
-  await fireEvent(await screen.findByTestId('page-reader'), 'layout', {
-    nativeEvent: { layout: STAGE },
-  });
-  await nextFrame();
+  await layOutReader();
 
   return {
     app,
     account,
+    draftId: id,
     /** What the server holds, once the editor says that it has saved. */
     savedFields: async () => {
       await screen.findByText('Saved');
