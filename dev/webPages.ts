@@ -4,6 +4,8 @@ import { watch } from 'node:fs';
 
 import { repoPath } from '../server/src/platform/repoPath';
 
+// The old files stay meanwhile, for a server that is already serving them.
+const OPTIONS = ['--no-emptyOutDir', '--logLevel', 'warn'];
 // An editor's save comes as several changes.
 const QUIET_MS = 200;
 
@@ -12,7 +14,7 @@ export async function buildWebPages(): Promise<void> {
   // A process of its own, because Vite reads and sets NODE_ENV.
   const vite = spawn(
     process.execPath,
-    [repoPath('node_modules/vite/bin/vite.js'), 'build', '--logLevel', 'warn'],
+    [repoPath('node_modules/vite/bin/vite.js'), 'build', ...OPTIONS],
     {
       cwd: repoPath('web'),
       env: { ...process.env, NODE_ENV: 'production' },
