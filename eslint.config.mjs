@@ -131,6 +131,7 @@ export default defineConfig(
   },
   {
     files: ['App.tsx', '{src,web/src,dev/preview/app}/**'],
+    ignores: TESTS,
     plugins: { 'react-hooks': reactHooks, '@react-native': reactNative },
     rules: {
       'react-hooks/rules-of-hooks': 'error',
