@@ -107,7 +107,10 @@ type Unsubscribe = () => void;
 export interface Incoming {
   onLink: (handler: (url: string) => void) => Unsubscribe;
   /** "Open in Paraph". The file is already copied into `picked/`. */
-  onFile: (handler: (file: LocalFile) => void) => Unsubscribe;
+  onFile: (
+    handler: (file: LocalFile) => void,
+    onUnreadable: () => void,
+  ) => Unsubscribe;
 }
 
 export interface PushMessage {
@@ -120,6 +123,8 @@ export interface PushGateway {
   register: (token: string) => Promise<void>;
   onMessage: (handler: (message: PushMessage) => void) => Unsubscribe;
   display: (notification: PushMessage) => Promise<void>;
+  /** Takes Paraph's notifications off the phone's own list. */
+  dismissAll: () => Promise<void>;
   /** A displayed notification was tapped, even if that launched the app. */
   onPress: (handler: (documentId: string) => void) => Unsubscribe;
 }
