@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { choose, fillIn, tap } from '../../../../e2e/app/support/actions';
+import { fillIn, tap } from '../../../../e2e/app/support/actions';
 import { recipient, sendDocument } from '../../../../e2e/app/support/documents';
 import { useServer } from '../../../../e2e/app/support/server';
 import {
@@ -20,7 +20,7 @@ describe('the form', () => {
     const { expectOnServer } = await openDraft(server, { recipients: [] });
 
     await startRecipient('Example Agent', ' Agent@Example.com ');
-    await choose('Authentication', 'SMS code');
+    await tap('SMS code', 'radio');
     await fillIn('Phone', '+1 (202) 555-0143');
     await tap('Save');
 
@@ -59,7 +59,7 @@ describe('the form', () => {
   it('takes an access code once it is long enough', async () => {
     const { expectOnServer } = await openDraft(server);
     await tap('Example Tenant');
-    await choose('Authentication', 'Access code');
+    await tap('Access code', 'radio');
 
     await fillIn('Their access code', '123');
     await tap('Save');

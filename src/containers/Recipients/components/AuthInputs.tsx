@@ -6,9 +6,11 @@ import {
 import { authTypeSchema } from '@paraph/domain/schemas/recipients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Dropdown } from '../../../components/Dropdown';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Input } from '../../../components/Input';
+import { Labelled } from '../../../components/Labelled';
 import type { ZodForm } from '../../../hooks/useZodForm';
 import type { RecipientValues } from '../recipientFormSchema';
 
@@ -35,17 +37,25 @@ export function AuthInputs({
 
   return (
     <>
-      <Dropdown
+      <Labelled
         label={t('form.auth')}
         hint={t(`form.authHint.${chosen}`)}
-        error={error}
-        options={choices.map(value => ({
-          value,
-          label: t(`drafts:auth.${value}`),
-        }))}
-        value={chosen}
-        onChange={authType => form.setValue('authType', authType)}
-      />
+        error={error}>
+        <View
+          role='radiogroup'
+          aria-label={t('form.auth')}
+          className='flex-row flex-wrap'>
+          {choices.map(authType => (
+            <ChoiceRow
+              key={authType}
+              title={t(`drafts:auth.${authType}`)}
+              checked={authType === chosen}
+              onPress={() => form.setValue('authType', authType)}
+              className='w-1/2'
+            />
+          ))}
+        </View>
+      </Labelled>
       {chosen === 'access_code' && (
         <Input
           kind='verbatim'

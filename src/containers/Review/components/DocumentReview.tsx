@@ -1,8 +1,8 @@
 import { isSelfSigned } from '@paraph/domain/rules/parties';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Banner } from '../../../components/Banner';
@@ -26,6 +26,7 @@ export function DocumentReview({ draft, update }: ReviewProps): ReactNode {
   const isOnline = useIsOnline();
   const goTo = useSendFlow(draft);
   const { send, isSending, obstacle, dismissObstacle } = useSend(draft);
+  const titleInput = useRef<TextInput>(null);
   const isOnlyMe = isSelfSigned({ sender: user, recipients: draft.recipients });
 
   return (
@@ -45,7 +46,7 @@ export function DocumentReview({ draft, update }: ReviewProps): ReactNode {
               }}
             />
           )}
-          <ReviewForm draft={draft} update={update} />
+          <ReviewForm draft={draft} update={update} titleInput={titleInput} />
           <SaveAsTemplate draft={draft} />
         </FormBody>
       </View>
@@ -56,7 +57,9 @@ export function DocumentReview({ draft, update }: ReviewProps): ReactNode {
           label={t(isOnlyMe ? 'signNow' : 'send')}
           busy={isSending}
           disabled={!isOnline}
-          onPress={send}
+          onPress={
+            draft.title.trim() ? send : () => titleInput.current?.focus()
+          }
         />
       </ActionFooter>
       <ObstacleSheet

@@ -1,7 +1,8 @@
 import { MAX_MESSAGE_LENGTH, MAX_TITLE_LENGTH } from '@paraph/domain/limits';
 import { isSelfSigned } from '@paraph/domain/rules/parties';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -17,8 +18,16 @@ export interface ReviewProps {
   update: (patch: DraftPatch) => void;
 }
 
+interface ReviewFormProps extends ReviewProps {
+  titleInput?: RefObject<TextInput | null>;
+}
+
 /** Every keystroke goes straight into the draft, so there is nothing to submit. */
-export function ReviewForm({ draft, update }: ReviewProps): ReactNode {
+export function ReviewForm({
+  draft,
+  update,
+  titleInput,
+}: ReviewFormProps): ReactNode {
   const { t } = useTranslation('review');
   const goesToOthers = !isSelfSigned({
     sender: useUser(),
@@ -36,6 +45,7 @@ export function ReviewForm({ draft, update }: ReviewProps): ReactNode {
       ))}
       <Card className='gap-1'>
         <Input
+          ref={titleInput}
           label={t('documentTitle')}
           value={draft.title}
           error={draft.title.trim() ? undefined : t('titleMissing')}
