@@ -56,7 +56,14 @@ const missingProperties = [
 ];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', '**/dist', '**/build', '**/.data']),
+  globalIgnores([
+    'android',
+    'ios',
+    'vendor',
+    '**/dist',
+    '**/build',
+    '**/.data',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -65,6 +65,10 @@ export function createStandInDevice(): StandInDevice {
         register: () => Promise.resolve(),
         onMessage: pushes.listen,
         onPress: presses.listen,
+        dismissAll: () => {
+          script.notifications.length = 0;
+          return Promise.resolve();
+        },
         display: message => {
           script.notifications.push(message);
           return Promise.resolve();

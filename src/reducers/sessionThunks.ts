@@ -51,19 +51,21 @@ export function rememberUser(user: User): AppThunk<Promise<void>> {
 
 /** Stored first, so that a restart never lets a guest into the host's account. */
 export function rememberGuest(guest: Guest | null): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { device }) => {
     await deviceStorage().write(GUEST, guest);
     dispatch(guestChanged(guest));
+    await device.push.dismissAll();
   };
 }
 
 /** Returns to Sign-in. Unsynced work stays on the phone for this account. */
 export function endSession(how: { lapsed: boolean }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch, _getState, { device, http }) => {
     const refreshToken = await http.tokens.forget();
     dispatch(signedOut(how));
     dispatch(api.util.resetApiState());
     await deviceStorage().remove(USER);
+    await device.push.dismissAll();
 
     if (refreshToken) {
       // Signing out works offline too: the forgotten token then just expires.

@@ -32,7 +32,8 @@ export function createTokens(
   }
 
   async function forget(): Promise<string | null> {
-    const refreshToken = await keychain.get(REFRESH_TOKEN);
+    // Signing out must work even if the keychain can no longer be read.
+    const refreshToken = await keychain.get(REFRESH_TOKEN).catch(() => null);
     await keychain.remove(REFRESH_TOKEN);
     accessToken = null;
     return refreshToken;
