@@ -22,7 +22,7 @@ export async function removeUnusedFiles(services: Services): Promise<void> {
     .updateTable('files')
     .set({ unusedSince: null })
     .where('unusedSince', 'is not', null)
-    .where(({ not }) => not(isUnused))
+    .where(expression => expression.not(isUnused))
     .execute();
   await db
     .updateTable('files')

@@ -109,7 +109,8 @@ class ThreadPool implements PdfPool {
 }
 
 function startThreads(): Piscina<unknown, unknown> {
-  return new Piscina({
+  const ready = new Set<number>();
+  const threads = new Piscina<unknown, unknown>({
     filename: new URL('./pdfWorker.js', import.meta.url).href,
     minThreads: 1,
     maxThreads: MAX_THREADS,
@@ -122,5 +123,10 @@ function startThreads(): Piscina<unknown, unknown> {
     // A thread that blocks while it waits never collects its garbage.
     atomics: 'disabled',
     recordTiming: false,
+    // Piscina's own would leave a task with a thread that is still loading.
+    loadBalancer: (_task, all) =>
+      all.find(({ id, currentUsage }) => ready.has(id) && currentUsage === 0) ??
+      null,
   });
+  return threads.on('workerCreate', ({ id }: { id: number }) => ready.add(id));
 }

@@ -30,12 +30,11 @@ export function normalisePages(pdf: PDF): void {
   for (const page of pdf.getPages()) {
     const { dict } = page;
     const resources = inherited(dict, 'Resources', resolve);
-    if (!dict.getDict('Resources', resolve)) {
-      dict.set(
-        'Resources',
-        resources instanceof PdfDict ? refTo(pdf, resources) : new PdfDict(),
-      );
-    }
+    // By reference, so that opening the file later need not parse them.
+    dict.set(
+      'Resources',
+      refTo(pdf, resources instanceof PdfDict ? resources : new PdfDict()),
+    );
     dict.set('MediaBox', corners(page.getMediaBox()));
     dict.set('CropBox', corners(page.getCropBox()));
     dict.set('Rotate', PdfNumber.of(page.rotation));
