@@ -19,7 +19,7 @@ export async function askPyhanko(
     'pyhanko',
     ...['sign', 'validate', '--trust', rootFile, '--trust-replace'],
     ...(level === 'B-LT'
-      ? ['--ltv-profile', 'pades', '--force-revinfo']
+      ? ['--ltv-profile', 'pades', '--force-revinfo', '--retroactive-revinfo']
       : ['--no-revocation-check']),
     file,
   );

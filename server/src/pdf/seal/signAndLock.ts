@@ -37,7 +37,7 @@ export async function signAndLock(
   addLockingField(pdf, label);
 
   const certificates = Buffer.concat([key.certificate, ...key.chain]);
-  const { bytes, warnings } = await pdf.sign({
+  const { bytes } = await pdf.sign({
     signer: await signerFor(key),
     fieldName: label,
     reason: label,
@@ -50,7 +50,7 @@ export async function signAndLock(
       : undefined,
   });
   if (tsaUrl) {
-    assertValidationData(pdf, warnings);
+    assertValidationData(pdf);
   }
   return bytes;
 }

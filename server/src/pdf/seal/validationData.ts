@@ -1,4 +1,4 @@
-import { type PDF, PdfStream, type SignWarning } from '@libpdf/core';
+import { type PDF, PdfStream } from '@libpdf/core';
 import { X509Certificate } from 'node:crypto';
 import { Certificate, id_CRLDistributionPoints } from 'pkijs';
 
@@ -10,10 +10,7 @@ const OCSP_SIGNING = '1.3.6.1.5.5.7.3.9';
  * libpdf carries on when a certificate authority does not answer. A seal made
  * then would lack its long-term validation data for good, so it has to wait.
  */
-export function assertValidationData(pdf: PDF, warnings: SignWarning[]): void {
-  if (warnings.length > 0) {
-    throw new Error(warnings.map(({ message }) => message).join('; '));
-  }
+export function assertValidationData(pdf: PDF): void {
   const responses = storedData(pdf, 'OCSPs');
   const revocationLists = storedData(pdf, 'CRLs');
 

@@ -10,6 +10,7 @@ import {
   startTestServer,
   type TestServer,
 } from '../../__tests__/support/testServer';
+import { waitUntil } from '../../__tests__/support/waitUntil';
 import {
   actionsIn,
   readDocument,
@@ -41,9 +42,12 @@ afterEach(() => authority.outages.clear());
 
 async function finishDuringOutage(service: 'time-stamps' | 'revocations') {
   authority.outages.add(service);
-  const finished = await finishDocument(server);
-  await server.idle();
-  return finished;
+  const { owner, id } = await finishDocument(server);
+  await waitUntil(
+    'the seal to fail',
+    async () => (await readDocument(owner, id)).attention.length > 0,
+  );
+  return { owner, id };
 }
 
 it("puts the service's time stamp into the signature", async () => {

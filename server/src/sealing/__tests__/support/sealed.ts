@@ -1,5 +1,6 @@
 import { PDF } from '@libpdf/core';
 import type { DraftInput } from '@paraph/domain/schemas/drafts';
+import type { Verdict } from '@paraph/domain/schemas/signing';
 
 import { type Account, signUp } from '../../../__tests__/support/accounts';
 import type { TestServer } from '../../../__tests__/support/testServer';
@@ -55,6 +56,8 @@ export async function verdictOn(
   { api }: Pick<TestServer, 'api'>,
   bytes: Uint8Array,
 ) {
-  const { body } = await api.upload('/verify', [{ name: 'file.pdf', bytes }]);
+  const { body } = await api.upload<Verdict>('/verify', [
+    { name: 'file.pdf', bytes },
+  ]);
   return body.result;
 }
