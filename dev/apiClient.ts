@@ -1,7 +1,4 @@
-/** Whatever the server answered. Tests and seeds look into it freely. */
-type Json = ReturnType<typeof JSON.parse>;
-
-export interface Reply<Body = Json> {
+export interface Reply<Body = unknown> {
   status: number;
   headers: Headers;
   /** Undefined unless the reply is JSON. */
@@ -23,27 +20,27 @@ export class ApiClient {
     private readonly headers: Record<string, string> = {},
   ) {}
 
-  get<Body = Json>(path: string): Promise<Reply<Body>> {
+  get<Body>(path: string): Promise<Reply<Body>> {
     return this.request('GET', path);
   }
 
-  post<Body = Json>(path: string, body?: unknown): Promise<Reply<Body>> {
+  post<Body>(path: string, body?: unknown): Promise<Reply<Body>> {
     return this.request('POST', path, body);
   }
 
-  put<Body = Json>(path: string, body: unknown): Promise<Reply<Body>> {
+  put<Body>(path: string, body: unknown): Promise<Reply<Body>> {
     return this.request('PUT', path, body);
   }
 
-  patch<Body = Json>(path: string, body: unknown): Promise<Reply<Body>> {
+  patch<Body>(path: string, body: unknown): Promise<Reply<Body>> {
     return this.request('PATCH', path, body);
   }
 
-  delete<Body = Json>(path: string): Promise<Reply<Body>> {
+  delete<Body>(path: string): Promise<Reply<Body>> {
     return this.request('DELETE', path);
   }
 
-  upload<Body = Json>(path: string, parts: UploadPart[]): Promise<Reply<Body>> {
+  upload<Body>(path: string, parts: UploadPart[]): Promise<Reply<Body>> {
     const form = new FormData();
     for (const { name, bytes, type } of parts) {
       form.append('file', new Blob([new Uint8Array(bytes)], { type }), name);
@@ -58,7 +55,7 @@ export class ApiClient {
     });
   }
 
-  async request<Body = Json>(
+  async request<Body>(
     method: string,
     path: string,
     body?: unknown,

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { type Settings, SettingsError } from './config';
 import { loadSealKey, type SealKey } from './pdf/seal/sealKey';
 import { systemClock } from './platform/clock';
+import { withConnection } from './platform/database/withConnection';
 import { resolveWithDns } from './platform/dns';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mail/smtpMailer';
@@ -12,7 +13,6 @@ import type { Surroundings } from './platform/services';
 import { createHttpSmsGateway } from './platform/sms';
 import { openDiskStorage } from './platform/storage/diskStorage';
 import type { Storage } from './platform/storage/storage';
-import { withConnection } from './platform/database/withConnection';
 
 /** Builds the real things that the settings name. */
 export async function openSurroundings(

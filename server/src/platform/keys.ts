@@ -1,29 +1,32 @@
-import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
+import {
+  createHmac,
+  hkdfSync,
+  subtle,
+  timingSafeEqual,
+  type webcrypto,
+} from 'node:crypto';
 
 type Part = string | number;
 
 /** Each purpose has a key of its own, so no secret can stand in for another. */
 export interface Keys {
-  derive(purpose: string): Uint8Array;
   /** A keyed hash in base64url. Without APP_SECRET it cannot be guessed. */
   digest(purpose: string, ...parts: Part[]): string;
   matches(digest: string, purpose: string, ...parts: Part[]): boolean;
+  /** For signing and checking JWTs. */
+  tokenKey(purpose: string): Promise<webcrypto.CryptoKey>;
 }
 
 const KEY_BYTES = 32;
+const HS256 = { name: 'HMAC', hash: 'SHA-256' };
 
 export function createKeys(appSecret: string): Keys {
-  const derived = new Map<string, Uint8Array>();
-
-  function derive(purpose: string): Uint8Array {
-    const key =
-      derived.get(purpose) ??
+  const derive = oncePerPurpose(
+    purpose =>
       new Uint8Array(
         hkdfSync('sha256', appSecret, 'paraph', purpose, KEY_BYTES),
-      );
-    derived.set(purpose, key);
-    return key;
-  }
+      ),
+  );
 
   function digest(purpose: string, ...parts: Part[]): string {
     return createHmac('sha256', derive(purpose))
@@ -32,7 +35,6 @@ export function createKeys(appSecret: string): Keys {
   }
 
   return {
-    derive,
     digest,
     matches(candidate, purpose, ...parts) {
       const given = Buffer.from(candidate);
@@ -41,5 +43,22 @@ export function createKeys(appSecret: string): Keys {
         given.length === expected.length && timingSafeEqual(given, expected)
       );
     },
+    tokenKey: oncePerPurpose(purpose =>
+      subtle.importKey('raw', derive(purpose), HS256, false, [
+        'sign',
+        'verify',
+      ]),
+    ),
+  };
+}
+
+function oncePerPurpose<Key>(
+  make: (purpose: string) => Key,
+): (purpose: string) => Key {
+  const made = new Map<string, Key>();
+  return purpose => {
+    const key = made.get(purpose) ?? make(purpose);
+    made.set(purpose, key);
+    return key;
   };
 }

@@ -17,14 +17,17 @@ export function createLog(level: string, destination?: DestinationStream): Log {
 // Libraries hang rows, requests and credentials on their errors, so only these
 // few properties are logged.
 function describeError(error: unknown): object {
-  if (!(error instanceof Error)) {
-    return { type: typeof error };
+  if (typeof error !== 'object' || error === null) {
+    return { message: String(error) };
   }
+  // Not always an Error: pg-boss reports a plain copy of one.
+  const { name, code, message, stack, cause }: Partial<NodeJS.ErrnoException> =
+    error;
   return {
-    type: error.name,
-    code: 'code' in error ? error.code : undefined,
-    message: error.message,
-    stack: error.stack,
-    cause: error.cause ? describeError(error.cause) : undefined,
+    type: name,
+    code,
+    message,
+    stack,
+    cause: cause ? describeError(cause) : undefined,
   };
 }

@@ -20,9 +20,7 @@ const server = await startTestServer({
   config: { allowsPrivateWebhooks: true },
 });
 
-type Command = (input: ReturnType<typeof JSON.parse>) => unknown;
-
-const commands: Record<string, Command> = {
+const commands = {
   '/mails': ({ to }) => server.inbox.to(to),
   '/next-mail': ({ to, subject }) =>
     server.inbox.next(to, new RegExp(subject ?? '')),

@@ -13,7 +13,7 @@ export interface TokenKind<Claims> {
   lifetime: Duration;
 }
 
-export function issueToken<Claims>(
+export async function issueToken<Claims>(
   { clock, keys }: TokenServices,
   kind: TokenKind<Claims>,
   claims: NoInfer<Claims>,
@@ -21,7 +21,7 @@ export function issueToken<Claims>(
   return new SignJWT({ claims })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(later(clock.now(), kind.lifetime))
-    .sign(keys.derive(kind.purpose));
+    .sign(await keys.tokenKey(kind.purpose));
 }
 
 /** Null for a token that is forged, lapsed or of another kind. */
@@ -33,7 +33,7 @@ export async function readToken<Claims>(
   try {
     const { payload } = await jwtVerify<{ exp: number }>(
       token,
-      keys.derive(kind.purpose),
+      await keys.tokenKey(kind.purpose),
       {
         algorithms: ['HS256'],
         requiredClaims: ['exp'],
