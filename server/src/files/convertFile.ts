@@ -1,4 +1,4 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 
 import type { WorkingPdf } from '../pdf/clean/workingPdf';
@@ -49,10 +49,7 @@ async function store(
 ): Promise<FileUpdate> {
   // A new key each time, so that a second run cannot change a file that is ready.
   const workingKey = `${fileFolder(file.id)}/working-${randomUUID()}.pdf`;
-  const [sha256] = await Promise.all([
-    subtle.digest('SHA-256', working.pdf),
-    storage.write(workingKey, working.pdf),
-  ]);
+  await storage.write(workingKey, working.pdf);
   const uploads = file.uploads.map(upload => ({
     ...upload,
     isSigned: working.wasSigned ?? upload.isSigned,
@@ -61,7 +58,7 @@ async function store(
   return {
     status: 'ready',
     workingKey,
-    workingSha256: Buffer.from(sha256).toString('hex'),
+    workingSha256: createHash('sha256').update(working.pdf).digest('hex'),
     uploads: JSON.stringify(uploads),
     pages: JSON.stringify(working.pages),
     formFields: JSON.stringify(working.formFields),

@@ -16,8 +16,9 @@ export interface TaskCall<Name extends TaskName> {
 }
 
 /** A refusal travels as data, because an error loses its class between threads. */
-export type TaskOutcome<Name extends TaskName> =
-  { result: TaskResult<Name> } | { refusal: ErrorReply };
+export type TaskOutcome<Name extends TaskName> = { wasmBytes: number } & (
+  { result: TaskResult<Name> } | { refusal: ErrorReply }
+);
 
 /** Small Buffers are slices of Node's shared pool, which must stay put. */
 export function movableBuffers(values: unknown[]): ArrayBuffer[] {

@@ -149,14 +149,13 @@ function replaceEntries(dict: PdfDict, replace: Replace): void {
 }
 
 function replaceItems(array: PdfArray, replace: Replace): void {
-  let kept = 0;
-  for (const item of array) {
-    const replacement = replace(item);
-    if (replacement) {
-      array.set(kept++, replacement);
+  for (let index = array.length - 1; index >= 0; index--) {
+    const item = array.at(index);
+    const replacement = item && replace(item);
+    if (!replacement) {
+      array.remove(index);
+    } else if (replacement !== item) {
+      array.set(index, replacement);
     }
-  }
-  while (array.length > kept) {
-    array.pop();
   }
 }

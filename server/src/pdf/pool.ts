@@ -18,8 +18,9 @@ import { withWatchdog } from './watchdog';
 // Two at least, so that a hung task holds up no other. Three at most, because
 // each thread has its own copy of the PDF libraries.
 const MAX_THREADS = availableParallelism() > 2 ? 3 : 2;
-const IDLE_MS = 30_000;
-const MAX_IDLE_BYTES = 300 * 1024 * 1024;
+const SPARE_THREAD_IDLE_MS = 15_000;
+// WebAssembly memory is given back only when its thread ends.
+const MAX_KEPT_WASM_BYTES = 140 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 60_000;
 const LONGER_THAN_ANY_TASK_MS = 600_000;
 
@@ -48,7 +49,6 @@ class ThreadPool implements PdfPool {
   private isClosed = false;
   // Tasks queue here, not in Piscina, so that waiting does not use up their time.
   private readonly whenThreadIsFree = pLimit(MAX_THREADS);
-  private idleTimer?: NodeJS.Timeout;
 
   async run<Name extends TaskName>(
     name: Name,
@@ -77,25 +77,19 @@ class ThreadPool implements PdfPool {
       throw new Error('The PDF pool is closed.');
     }
     try {
-      return (await withWatchdog(timeoutMs, signal =>
+      const outcome = (await withWatchdog(timeoutMs, signal =>
         this.threads.run(call, { signal, transferList: movableBuffers(move) }),
       )) as TaskOutcome<Name>;
+      if (outcome.wasmBytes > MAX_KEPT_WASM_BYTES) {
+        this.replaceThreads();
+      }
+      return outcome;
     } catch (error) {
       // A crash inside PDFium leaves its memory in no state for the next task.
       if (!(error instanceof PdfRefusal)) {
         this.replaceThreads();
       }
       throw error;
-    } finally {
-      clearTimeout(this.idleTimer);
-      this.idleTimer = setTimeout(() => this.shrink(), IDLE_MS).unref();
-    }
-  }
-
-  /** WebAssembly memory is given back only when its thread ends. */
-  private shrink(): void {
-    if (process.memoryUsage.rss() > MAX_IDLE_BYTES) {
-      this.replaceThreads();
     }
   }
 
@@ -114,7 +108,7 @@ function startThreads(): Piscina<unknown, unknown> {
     filename: new URL('./pdfWorker.js', import.meta.url).href,
     minThreads: 1,
     maxThreads: MAX_THREADS,
-    idleTimeout: IDLE_MS / 2,
+    idleTimeout: SPARE_THREAD_IDLE_MS,
     closeTimeout: LONGER_THAN_ANY_TASK_MS,
     resourceLimits: {
       maxOldGenerationSizeMb: 512,

@@ -16,13 +16,18 @@ sharp.cache(false);
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;
 
+function wasmBytes(): number {
+  const { external, arrayBuffers } = process.memoryUsage();
+  return external - arrayBuffers;
+}
+
 function withBytesMoved(result: unknown): unknown {
   const isRecord =
     typeof result === 'object' &&
     result !== null &&
     !ArrayBuffer.isView(result);
   return move({
-    [valueSymbol]: { result },
+    [valueSymbol]: { result, wasmBytes: wasmBytes() },
     [transferableSymbol]: movableBuffers(
       isRecord ? Object.values(result) : [result],
     ),
@@ -37,7 +42,7 @@ export default async function runTask<Name extends TaskName>({
     return withBytesMoved(await handlers[name](input));
   } catch (error) {
     if (error instanceof PdfRefusal) {
-      return { refusal: error.reply };
+      return { refusal: error.reply, wasmBytes: wasmBytes() };
     }
     throw error;
   }

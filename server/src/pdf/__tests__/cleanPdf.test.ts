@@ -162,7 +162,7 @@ describe('what is kept', () => {
       'a font name in GBK',
       {
         resources: '/Properties<</G 5 0 R>>',
-        objects: ['<</BaseFont/#CB#CE#CC#E5>>'],
+        objects: ['<</BaseFont/#CB#CE#CC#E5/Widths[500]>>'],
       },
       '/#CB#CE#CC#E5',
     ],

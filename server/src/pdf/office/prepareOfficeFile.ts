@@ -47,7 +47,7 @@ function unpack(bytes: Uint8Array): Unzipped {
           message: `This file unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB or ${MAX_PARTS} parts.`,
         });
       }
-      return !name.endsWith('/');
+      return !name.endsWith('/') && !name.startsWith('__MACOSX/');
     },
   });
 }
