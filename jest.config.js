@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These ship ES modules or Flow, which Jest cannot load as they are.
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
@@ -23,4 +25,6 @@ module.exports = {
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
   testTimeout: 120_000,
+  // Each worker runs a server too, which holds connections to PostgreSQL.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };
