@@ -1,4 +1,5 @@
 import { DEFAULT_EXPIRY_DAYS, EXPIRING_SOON_DAYS } from '@paraph/domain/limits';
+import { settingsOf } from '@paraph/domain/rules/settingsOf';
 
 import { newId } from '../../utils/newId';
 import type {
@@ -7,7 +8,7 @@ import type {
   LocalDraft,
   ServerVersion,
 } from './types';
-import { settingsOf, sourcesOf } from './wireFormats';
+import { sourcesOf } from './wireFormats';
 
 const BLANK_CONTENT: DraftContent = {
   title: '',

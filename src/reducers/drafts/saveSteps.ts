@@ -1,3 +1,4 @@
+import { settingsOf } from '@paraph/domain/rules/settingsOf';
 import type { SavedDraft } from '@paraph/domain/schemas/documents';
 import { type DraftInput, draftSchema } from '@paraph/domain/schemas/drafts';
 import type {
@@ -12,7 +13,7 @@ import { draftActions } from './draftsSlice';
 import { keepOtherVersion } from './keepOtherVersion';
 import { refusalIn } from './refusals';
 import type { DraftProblem, LocalDraft } from './types';
-import { fromDocument, isSameBy, settingsOf, urlOf } from './wireFormats';
+import { fromDocument, isSameBy, urlOf } from './wireFormats';
 
 const PROBLEM_KINDS: Partial<Record<string, DraftProblem['kind']>> = {
   wrong_status: 'sent',

@@ -1,6 +1,6 @@
+import { settingsOf } from '@paraph/domain/rules/settingsOf';
 import { inSigningOrder } from '@paraph/domain/rules/signingOrder';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
-import type { RequestSettings } from '@paraph/domain/schemas/drafts';
 import type {
   Template,
   TemplateContent,
@@ -29,17 +29,6 @@ export function isSameBy(schema: ZodType, a: unknown, b: unknown): boolean {
     JSON.stringify(schema.safeParse(a).data) ===
     JSON.stringify(schema.safeParse(b).data)
   );
-}
-
-export function settingsOf(source: RequestSettings): RequestSettings {
-  return {
-    title: source.title,
-    message: source.message,
-    enforceOrder: source.enforceOrder,
-    expiresInDays: source.expiresInDays,
-    alertDaysBefore: source.alertDaysBefore,
-    reminderEveryDays: source.reminderEveryDays,
-  };
 }
 
 export function newRecipient(details: Partial<LocalRecipient>): LocalRecipient {
