@@ -54,6 +54,20 @@ describe('repair', () => {
     expect((await PDF.load(pdf, { lenient: false })).getPageCount()).toBe(1);
   });
 
+  it('mends a space between "stream" and its packed data', async () => {
+    const packed = deflateSync(text('Invoice')).toString('latin1');
+    const content = stream(packed, '/Filter/FlateDecode').replace(
+      'stream',
+      'stream ',
+    );
+
+    const pdf = await cleaned(
+      edited(rawPdf({ objects: [content] }), '/Contents 4', '/Contents 5'),
+    );
+
+    expect(textOn(pdf)).toBe('Invoice');
+  });
+
   it('decrypts a file that has only an owner password', async () => {
     const pdf = await cleaned(
       await encrypted({

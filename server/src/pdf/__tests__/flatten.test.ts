@@ -76,8 +76,13 @@ describe('form answers', () => {
     expect((ink.x + ink.w) * 612).toBeLessThan(305);
   });
 
-  it('ticks a checked box that has no appearance', async () => {
-    expect(await inkOn(await flattened('/FT/Btn/V/Yes'))).not.toBeNull();
+  it.each([
+    ['no', ''],
+    ['an empty', '/AP<</N<</Yes<<>>>>>>'],
+  ])('ticks a checked box that has %s appearance', async (_, entries) => {
+    expect(
+      await inkOn(await flattened(`/FT/Btn/V/Yes${entries}`)),
+    ).not.toBeNull();
   });
 
   it('does not show a hidden field', async () => {

@@ -6,10 +6,11 @@ import { dropHiddenParts, hasAttachments } from './dropHiddenParts';
 import { flattenAnnotations } from './flattenAnnotations';
 import { findEmptyFormFields, hasDigitalSignature } from './formFields';
 import { inspectPdf } from './inspectPdf';
+import { isMisread } from './isMisread';
 import { drawMissingAppearances } from './missingAppearances';
 import { normalisePages } from './normalisePages';
 import { MARKUP_SUBTYPES, rebuildPdf, rewritePdf } from './rewritePdf';
-import { hasMisreadNames, savePdf } from './savePdf';
+import { savePdf } from './savePdf';
 import { pageSizesOf, type WorkingPdf } from './workingPdf';
 
 interface OpenPdf {
@@ -45,10 +46,10 @@ async function openDirectly(
 ): Promise<OpenPdf | null> {
   try {
     const pdf = await PDF.load(bytes, { lenient: false });
-    // Looking at every name also reads every object, so any damage shows now.
+    // These checks read every object, so any damage shows now.
     const isSound =
       pdf.getPageCount() === pageCount &&
-      !hasMisreadNames(pdf) &&
+      !isMisread(pdf, bytes) &&
       !hasUndrawnMarkup(pdf);
     return isSound ? { pdf, save: () => savePdf(pdf) } : null;
   } catch {

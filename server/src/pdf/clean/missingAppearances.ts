@@ -54,7 +54,11 @@ function needsDrawing(annotation: Annotation, areStale: boolean): boolean {
   const { appearance } = annotation;
   const type = fieldTypeOf(annotation);
   if (type === 'checkbox') {
-    return !appearance && !annotation.states;
+    // A state that the box does not list is one in which it shows nothing.
+    return (
+      !appearance &&
+      (areStale || (annotation.states?.has(annotation.state) ?? true))
+    );
   }
   if (!appearance) {
     return type !== undefined || wordsOf(annotation) !== '';
@@ -85,7 +89,9 @@ function wordsOf(annotation: Annotation): string {
 function isTicked(widget: Annotation): boolean {
   // Every button of a radio group shares the group's value.
   const state = isField(widget, 'radio') ? widget.text('AS') : widget.state;
-  return fieldTypeOf(widget) === 'checkbox' && !['', 'Off'].includes(state);
+  const isOn =
+    !['', 'Off'].includes(state) && (widget.states?.has(state) ?? true);
+  return isOn && fieldTypeOf(widget) === 'checkbox';
 }
 
 function styleOf(annotation: Annotation, form?: PdfDict): AnswerStyle {

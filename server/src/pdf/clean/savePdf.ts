@@ -1,9 +1,6 @@
-import { type PDF, PdfName, PdfNumber } from '@libpdf/core';
+import { type PDF, PdfNumber } from '@libpdf/core';
 
 import { replaceEverywhere, resolverOf } from '../objects';
-
-// What is left of a name that was in an encoding such as Shift JIS or GBK.
-const MISREAD = /[\u0080-\u00ff\ufffd]/;
 
 /** libpdf rounds to five decimals, which stretches a font whose scale is 1/2048. */
 class ExactNumber extends PdfNumber {
@@ -14,16 +11,6 @@ class ExactNumber extends PdfNumber {
 
 function wouldBeRounded(number: number): boolean {
   return Math.round(number * 1e5) / 1e5 !== number;
-}
-
-/** libpdf reads names as UTF-8 and would write others back changed. */
-export function hasMisreadNames(pdf: PDF): boolean {
-  let found = false;
-  replaceEverywhere(pdf.getCatalog(), resolverOf(pdf), value => {
-    found ||= value instanceof PdfName && MISREAD.test(value.value);
-    return value;
-  });
-  return found;
 }
 
 /** Writes every object anew, and leaves out those that nothing refers to. */

@@ -7,6 +7,7 @@ import { meaningOf, partyIn } from './vocabulary';
 
 // The widest date, at the smallest readable size.
 const MIN_DATE_WIDTH = 66;
+const CAPTION_HEIGHT = 30;
 // Like "f1_07[0]" or "Text Box 3".
 const MACHINE_NAME = /[\d[\]]/;
 
@@ -33,10 +34,19 @@ export function withFormSpots(
       owner: line?.owner || partyIn(`${name} ${tooltip}`),
     };
   });
-  return [
-    ...formSpots,
-    ...lines.filter(line => !fields.some(field => covers(field, line))),
-  ];
+  const isServed = (line: Spot): boolean =>
+    formSpots.some(field => covers(field, line) || captions(line, field));
+  return [...formSpots, ...lines.filter(line => !isServed(line))];
+}
+
+/** "Signature:" just over a signature field asks for no second one. */
+function captions(line: Spot, field: Spot): boolean {
+  const withCaption = { ...field, top: field.top - CAPTION_HEIGHT };
+  return (
+    line.type === 'signature' &&
+    field.type === 'signature' &&
+    covers(withCaption, line)
+  );
 }
 
 export function covers(field: Area, line: Area): boolean {

@@ -52,21 +52,27 @@ function findCells({ rules, phrases, leaders }: Layout): Cell[] {
     const walls = uprightsTouching(rule, rules).filter(
       ({ top }) => top < rule.top - TOUCHING,
     );
-    return walls.length > 0
-      ? cutOut(rule, walls).filter(floor => widthOf(floor) >= MIN_CELL_WIDTH)
-      : [];
+    const top = Math.min(...walls.map(wall => wall.top)) - TOUCHING;
+    return walls.length > 0 ? cutOut({ ...rule, top }, walls) : [];
   });
 
-  return floors.slice(-MAX_CELLS).flatMap(floor => {
-    const area = { ...floor, top: ceilingOver(floor, rules.across) };
-    const isInside = (thing: Area): boolean =>
-      isBetween((thing.left + thing.right) / 2, area.left, area.right) &&
-      isBetween(thing.bottom, area.top, area.bottom);
-    const inside = phrases.filter(isInside);
-    const text = inside.map(phrase => phrase.text).join(' ');
-    // Where a cell holds a leader, that is the place to write.
-    return leaders.some(isInside) ? [] : [{ ...area, text, phrases: inside }];
-  });
+  return floors
+    .filter(floor => widthOf(floor) >= MIN_CELL_WIDTH)
+    .slice(-MAX_CELLS)
+    .flatMap(floor => {
+      // A cell with no rule over it ends where its walls do.
+      const area = {
+        ...floor,
+        top: Math.max(floor.top, ceilingOver(floor, rules.across)),
+      };
+      const isInside = (thing: Area): boolean =>
+        isBetween((thing.left + thing.right) / 2, area.left, area.right) &&
+        isBetween(thing.bottom, area.top, area.bottom);
+      const inside = phrases.filter(isInside);
+      const text = inside.map(phrase => phrase.text).join(' ');
+      // Where a cell holds a leader, that is the place to write.
+      return leaders.some(isInside) ? [] : [{ ...area, text, phrases: inside }];
+    });
 }
 
 /** One label may serve a whole row or a whole column. */
