@@ -1,14 +1,14 @@
 import { type PDF, type PdfDict, PdfName } from '@libpdf/core';
 import { checkMark } from '@paraph/domain/rules/fieldText';
-import type { Bounds } from '@paraph/domain/rules/ink';
 
-import { numbersOf, resolverOf } from '../objects';
+import { resolverOf } from '../objects';
 import { rotationMatrix } from '../pageFrame';
 import { Canvas } from '../seal/canvas';
 import { addStream, numberArray, operands } from '../seal/pdfObjects';
 import { FontSet } from '../seal/text/fontSet';
 import { type Annotation, allAnnotations, textIn } from './annotations';
 import { type AnswerStyle, drawAnswer } from './drawAnswer';
+import { fieldFrame } from './fieldFrame';
 import { answerOf, fieldTypeOf, isField } from './formFields';
 
 const DEFAULT_TEXT_SIZE = 12;
@@ -122,45 +122,19 @@ function drawAppearance(
   const [width = 0, height = 0] = turn % 180 ? sides.reverse() : sides;
   const box = { left: 0, top: 0, width, height };
 
-  drawFrame(canvas, annotation, box);
   drawAnswer(canvas, wordsOf(annotation), box, style);
   if (isTicked(annotation)) {
     canvas.ink(checkMark(box), box);
   }
-  const fromTopLeft = `1 0 0 -1 0 ${operands(height)} cm\n`;
+  const fromTopLeft = `1 0 0 -1 0 ${operands(height)} cm`;
+  const content = [fieldFrame(annotation, box), fromTopLeft, canvas.content()];
   annotation.setAppearance(
-    addStream(pdf, fromTopLeft + canvas.content(), {
+    addStream(pdf, content.join('\n'), {
       BBox: numberArray([0, 0, width, height]),
       Matrix: numberArray(rotationMatrix(turn)),
       Resources: canvas.resources(),
     }),
   );
-}
-
-function drawFrame(canvas: Canvas, widget: Annotation, box: Bounds): void {
-  const { dict, resolve } = widget;
-  const look = dict.getDict('MK', resolve);
-  const background = numbersOf(look?.get('BG'), resolve);
-  const border = numbersOf(look?.get('BC'), resolve);
-  const pen = dict.getDict('BS', resolve);
-  const line = pen?.getNumber('W', resolve)?.value ?? 1;
-
-  if (background.length > 0) {
-    canvas.boxes([box], toHex(background));
-  }
-  if (border.length > 0 && line > 0) {
-    const underline = { ...box, top: box.height - line, height: line };
-    const otherSides = [
-      { ...box, height: line },
-      { ...box, width: line },
-      { ...box, left: box.width - line, width: line },
-    ];
-    const isUnderline = pen?.getName('S', resolve)?.value === 'U';
-    canvas.boxes(
-      [underline, ...(isUnderline ? [] : otherSides)],
-      toHex(border),
-    );
-  }
 }
 
 /** A PDF colour has one part for grey, three for RGB and four for CMYK. */
