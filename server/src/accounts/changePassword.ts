@@ -3,7 +3,7 @@ import type { ChangePassword, Session } from '@paraph/domain/schemas/accounts';
 import { type AccountCaller, notSignedIn } from '../platform/auth/caller';
 import { inTransaction } from '../platform/database/database';
 import type { Services } from '../platform/services';
-import { assertCurrentPassword, hashPassword } from './passwords';
+import { assertCurrentPassword, hashNewPassword } from './passwords';
 import { passwordNoticeQueue } from './queues';
 import { endSessionsOf, toSession } from './sessions';
 import { updateUser } from './users';
@@ -15,7 +15,7 @@ export async function changePassword(
   { currentPassword, password }: ChangePassword,
 ): Promise<Session> {
   await assertCurrentPassword(services, caller, currentPassword);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   const { sessionId } = caller;
   const userId = caller.user.id;
 

@@ -1,6 +1,8 @@
 import type { RateLimit } from '../platform/throttle';
 
 const TOO_MANY_TRIES = 'Too many attempts. Try again in 15 minutes.';
+const TOO_MANY_CODES =
+  'Too many codes were sent to this address today. Try again tomorrow.';
 
 /** Sign-ups, sign-ins, mailed codes and their redeeming, all together. */
 export const attemptsPerNetwork: RateLimit = {
@@ -26,11 +28,18 @@ export const passwordsPerAccount: RateLimit = {
     'Too many attempts. Sign in with an email link, or try again in an hour.',
 };
 
+// Counted for each network too, for the same reason.
+export const mailsPerAddressAndNetwork: RateLimit = {
+  name: 'proof-mails-from-network',
+  max: 10,
+  window: { days: 1 },
+  message: TOO_MANY_CODES,
+};
+
 /** With five tries a code, this also caps how many codes can be guessed. */
 export const mailsPerAddress: RateLimit = {
   name: 'proof-mails',
   max: 20,
   window: { days: 1 },
-  message:
-    'Too many codes were sent to this address today. Try again tomorrow.',
+  message: TOO_MANY_CODES,
 };

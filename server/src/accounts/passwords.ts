@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
 
 import type { AccountCaller, Origin } from '../platform/auth/caller';
 import { networkOf } from '../platform/auth/network';
@@ -14,8 +15,22 @@ const ARGON2_COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 // Keyboards write an accented letter in more than one way.
 const normalise = (password: string): string => password.normalize('NFKC');
 
-export function hashPassword(password: string): Promise<string> {
+function hashPassword(password: string): Promise<string> {
   return hash(normalise(password), ARGON2_COST);
+}
+
+/** Refuses the passwords that a stranger would try first. */
+export async function hashNewPassword(password: string): Promise<string> {
+  if (
+    dictionary['passwords-common'].includes(normalise(password).toLowerCase())
+  ) {
+    throw new Refusal(
+      400,
+      'common_password',
+      'Many people use this password, so it is easy to guess. Choose another.',
+    );
+  }
+  return hashPassword(password);
 }
 
 interface PasswordAttempt {

@@ -9,6 +9,7 @@ import {
   endSession,
   readRefreshToken,
   SESSION_IDLE_LIMIT,
+  SESSION_LIFETIME,
   toSession,
 } from './sessions';
 import { readUser } from './users';
@@ -61,7 +62,8 @@ export async function refreshSession(
 function accepts(session: SessionRow, generation: number, now: Date): boolean {
   return (
     [session.generation, session.spentGeneration].includes(generation) &&
-    !hasPassed(later(session.refreshedAt, SESSION_IDLE_LIMIT), now)
+    !hasPassed(later(session.refreshedAt, SESSION_IDLE_LIMIT), now) &&
+    !hasPassed(later(session.startedAt, SESSION_LIFETIME), now)
   );
 }
 

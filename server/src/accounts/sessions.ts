@@ -10,6 +10,8 @@ import { toUser } from './users';
 
 /** A sign-in that is not refreshed for this long ends. */
 export const SESSION_IDLE_LIMIT: Duration = { days: 90 };
+/** Even one in daily use ends after this long. */
+export const SESSION_LIFETIME: Duration = { days: 365 };
 
 interface RefreshToken {
   sessionId: string;
@@ -21,11 +23,13 @@ export async function startSession(
   tx: Tx,
   user: UserRow,
 ): Promise<Session> {
+  const now = services.clock.now();
   const { id, generation } = await tx
     .insertInto('sessions')
-    .values({ userId: user.id, refreshedAt: services.clock.now() })
+    .values({ userId: user.id, startedAt: now, refreshedAt: now })
     .returning(['id', 'generation'])
     .executeTakeFirstOrThrow();
+  tx.afterCommit(() => services.log.info({ userId: user.id }, 'signed in'));
   return toSession(services, user, { sessionId: id, generation });
 }
 

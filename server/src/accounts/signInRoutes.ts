@@ -44,7 +44,7 @@ export function signInRoutes(app: App, services: Services): void {
         response: sessionReply,
       },
     },
-    request => signUp(services, request.body),
+    request => signUp(services, originOf(request), request.body),
   );
 
   app.post(
@@ -73,7 +73,11 @@ export function signInRoutes(app: App, services: Services): void {
       },
     },
     async request => {
-      await requestProof(services, { ...request.body, purpose: 'sign-in' });
+      await requestProof(services, {
+        ...request.body,
+        origin: originOf(request),
+        purpose: 'sign-in',
+      });
       return {};
     },
   );
@@ -106,6 +110,7 @@ export function signInRoutes(app: App, services: Services): void {
     async request => {
       await requestProof(services, {
         ...request.body,
+        origin: originOf(request),
         purpose: 'reset-password',
       });
       return {};

@@ -75,21 +75,48 @@ it('believes only the address that the proxy itself added', async () => {
   );
 });
 
-it('sends an address at most 20 codes a day', async () => {
-  const email = uniqueEmail();
-  for (let sent = 0; sent < 20; sent++) {
-    await bodyOf(server.api.post('/auth/magic-link', { email }));
+const askFrom = (ip, email) => from(ip).post('/auth/magic-link', { email });
+
+async function getTenCodesFrom(ip, email) {
+  for (let sent = 0; sent < 10; sent++) {
+    await bodyOf(askFrom(ip, email));
     server.clock.advance({ minutes: 1 });
   }
+}
 
-  expect(await server.api.post('/auth/magic-link', { email })).toMatchObject(
+it('sends an address at most 20 codes a day', async () => {
+  const email = uniqueEmail();
+  await getTenCodesFrom('192.0.2.7', email);
+  await getTenCodesFrom('192.0.2.8', email);
+
+  expect(await askFrom('192.0.2.9', email)).toMatchObject(
     refusal(429, 'too_many_requests'),
   );
 });
 
+it("does not let one stranger use up an address's codes", async () => {
+  const email = uniqueEmail();
+  await getTenCodesFrom('192.0.2.7', email);
+
+  expect((await askFrom('192.0.2.7', email)).status).toBe(429);
+  expect((await askFrom('192.0.2.8', email)).status).toBe(200);
+});
+
+it('sends one code for requests that come at the same moment', async () => {
+  const email = uniqueEmail();
+
+  const replies = await Promise.all(
+    [1, 2, 3, 4].map(() => askFrom('192.0.2.7', email)),
+  );
+
+  expect(replies.map(({ status }) => status).sort()).toEqual([
+    200, 429, 429, 429,
+  ]);
+});
+
 it('gives no more codes for deleting the account and signing up again', async () => {
   const details = { email: uniqueEmail(), confirmed: false };
-  for (let sent = 0; sent < 20; sent++) {
+  for (let sent = 0; sent < 10; sent++) {
     const account = await signUp(server, details);
     await account.post('/me/delete', { password: account.password });
   }

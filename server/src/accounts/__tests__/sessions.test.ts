@@ -93,6 +93,18 @@ describe('a refresh token', () => {
     expect(await isSignedIn(account)).toBe(true);
   });
 
+  it('lapses after a year, however often it is used', async () => {
+    const account = await signUp(server);
+    for (let week = 1; week <= 52; week++) {
+      server.clock.advance({ days: 7 });
+      await bodyOf(account.get('/me'));
+    }
+
+    server.clock.advance({ days: 1 });
+
+    expect((await refresh(account)).status).toBe(401);
+  });
+
   it('lapses after 90 days without use', async () => {
     const account = await signUp(server);
 

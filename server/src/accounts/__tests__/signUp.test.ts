@@ -192,3 +192,40 @@ describe('the profile', () => {
     expect(user).toEqual(account.user);
   });
 });
+
+describe('a common password', () => {
+  const password = 'Sunshine1';
+
+  it('is refused at sign-up', async () => {
+    await expect(signUp(server, { password })).rejects.toThrow(
+      'common_password',
+    );
+  });
+
+  it('is refused as a change', async () => {
+    const account = await signUp(server);
+
+    expect(
+      await account.post('/me/password', {
+        currentPassword: account.password,
+        password,
+      }),
+    ).toMatchObject(refusal(400, 'common_password'));
+  });
+
+  it('is refused at a reset, which leaves the code unspent', async () => {
+    const { email } = await signUp(server);
+    await server.api.post('/auth/forgot-password', { email });
+    const { code } = await server.inbox.next(email, /reset/);
+    const resetTo = password =>
+      server.api.post('/auth/reset-password', {
+        proof: { email, code },
+        password,
+      });
+
+    expect(await resetTo(password)).toMatchObject(
+      refusal(400, 'common_password'),
+    );
+    expect((await resetTo('a new password')).status).toBe(200);
+  });
+});

@@ -27,6 +27,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users on delete cascade,
       generation integer not null default 1,
       spent_generation integer,
+      started_at timestamptz not null,
       refreshed_at timestamptz not null
     );
     create index on sessions (user_id);

@@ -34,6 +34,7 @@ interface SessionsTable {
   generation: Generated<number>;
   /** The number of the token that was exchanged for it. */
   spentGeneration: number | null;
+  startedAt: Date;
   refreshedAt: Date;
 }
 export type SessionRow = Selectable<SessionsTable>;
