@@ -27,6 +27,7 @@ export type DocumentStatus = z.infer<typeof documentStatusSchema>;
 export const attentionSchema = z.enum([
   'expiring',
   'mail_refused',
+  'sms_failed',
   'locked_out',
   'seal_failing',
 ]);

@@ -92,6 +92,6 @@ export const recipientSchema = personSchema.extend({
   state: recipientStateSchema,
   declineReason: z.string().nullable(),
   completedAt: z.string().nullable(),
-  problem: z.enum(['mail_refused', 'locked_out']).nullable(),
+  problem: z.enum(['mail_refused', 'sms_failed', 'locked_out']).nullable(),
 });
 export type Recipient = z.infer<typeof recipientSchema>;

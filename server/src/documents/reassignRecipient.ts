@@ -87,7 +87,7 @@ export async function reassignRecipient(
 function successorOf(
   { keys }: Services,
   recipient: RecipientRow,
-  { name, email, phone, accessCode }: Reassign,
+  { caller, name, email, phone, accessCode }: SenderRequest & Reassign,
 ): Successor {
   const kept = email === recipient.email ? recipient : undefined;
   return {
@@ -95,7 +95,7 @@ function successorOf(
     email,
     phone: phone ?? kept?.phone ?? null,
     accessCodeHash: accessCode
-      ? hashAccessCode(keys, recipient.id, accessCode)
+      ? hashAccessCode(keys, caller.user.email, recipient.id, accessCode)
       : (kept?.accessCodeHash ?? null),
   };
 }

@@ -115,6 +115,14 @@ function wordingOf(
         heading: 'A mail could not be delivered',
         text: `Our mail to ${nameAndEmail(news)} was refused. Check the address. If it is wrong and they have yet to finish, reassign the request to the right one.`,
       };
+    case 'sms_failed':
+      return {
+        heading: 'An SMS code could not be sent',
+        text: toSender
+          ? `${news.name} asked for a code, and the SMS did not go out. Check their phone number. To correct it, reassign the request to the same email address.`
+          : `The SMS with your code did not go out. ${senderName} has been told, and can check your phone number. You can also ask for a new code later.`,
+        recipientButton: 'Try again',
+      };
     case 'seal_failing':
       return {
         heading: 'The sealed PDF is delayed',

@@ -11,7 +11,13 @@ export type News =
   | { kind: 'declined'; name: string; reason: string }
   | { kind: 'mail_refused'; name: string; email: string }
   | {
-      kind: 'viewed' | 'signed' | 'reviewed' | 'locked_out' | 'guest_ready';
+      kind:
+        | 'viewed'
+        | 'signed'
+        | 'reviewed'
+        | 'locked_out'
+        | 'sms_failed'
+        | 'guest_ready';
       name: string;
     };
 
@@ -79,6 +85,8 @@ export function headline(
       return `${news.name} is locked out of ${title}`;
     case 'mail_refused':
       return `${title} could not be delivered to ${news.name}`;
+    case 'sms_failed':
+      return `An SMS code for ${title} could not be sent to ${news.name}`;
     case 'guest_ready':
       return `${title} is ready for ${news.name} to sign in person`;
   }

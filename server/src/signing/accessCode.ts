@@ -15,22 +15,31 @@ export const LOCK_OUT_MINUTES = 15;
 
 const PURPOSE = 'access-code';
 
-/** Leaves the document out, so that the code still works in a clone. */
+/**
+ * Leaves the document out, so that the code still works in a clone. Takes the
+ * sender in, so that nobody else can have guesses hashed by saving a draft.
+ */
 export function hashAccessCode(
   keys: Keys,
+  senderEmail: string,
   recipientId: string,
   code: string,
 ): string {
-  return keys.digest(PURPOSE, recipientId, code);
+  return keys.digest(PURPOSE, senderEmail, recipientId, code);
 }
 
-function isRight(keys: Keys, recipient: RecipientRow, typed: string): boolean {
+function isRight(
+  keys: Keys,
+  senderEmail: string,
+  recipient: RecipientRow,
+  typed: string,
+): boolean {
   const { id, accessCodeHash } = recipient;
   const code = accessCodeSchema.safeParse(typed).data;
   return (
     code !== undefined &&
     accessCodeHash !== null &&
-    keys.matches(accessCodeHash, PURPOSE, id, code)
+    keys.matches(accessCodeHash, PURPOSE, senderEmail, id, code)
   );
 }
 
@@ -50,7 +59,7 @@ export function checkAccessCode(
       'Enter the access code that the sender gave you.',
     );
   }
-  if (isRight(keys, recipient, code)) {
+  if (isRight(keys, change.document.senderEmail, recipient, code)) {
     updateRecipient(change, recipient, { wrongAccessCodes: 0 });
     return null;
   }

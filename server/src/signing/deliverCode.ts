@@ -10,6 +10,7 @@ import { randomCode } from '../platform/secrets';
 import type { Services } from '../platform/services';
 import { hashOneTimeCode } from './oneTimeCode';
 import type { CodeJob } from './queues';
+import { reportSmsFailure } from './reportSmsFailure';
 
 /** The code is made here, so that it never rests in the job queue. */
 export async function deliverCode(
@@ -38,9 +39,16 @@ export async function deliverCode(
     await mailRecipient(services, job, mail, attempt);
     return;
   }
-  assert(services.sms && phone, 'An SMS code needs SMS_GATEWAY_URL.');
-  await services.sms.send({
-    to: phone,
-    text: `${code} is your Paraph signing code. It is valid for ${CODE_VALID_MINUTES} minutes. Do not share it.`,
-  });
+  try {
+    assert(services.sms && phone, 'An SMS code needs SMS_GATEWAY_URL.');
+    await services.sms.send({
+      to: phone,
+      text: `${code} is your Paraph signing code. It is valid for ${CODE_VALID_MINUTES} minutes. Do not share it.`,
+    });
+  } catch (error) {
+    if (attempt.isLastAttempt) {
+      await reportSmsFailure(services, job);
+    }
+    throw error;
+  }
 }

@@ -7,12 +7,22 @@ import { assertResendIsDue } from '../platform/assertResendIsDue';
 import type { SigningCodeRow } from '../platform/database/tables/documents';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { type RateLimit, throttle } from '../platform/throttle';
 import { liveRecipient } from './findInvitee';
 import { findOneTimeCode, storeOneTimeCode } from './oneTimeCode';
 import { signingCodeQueue } from './queues';
 import { readSigningToken } from './signingToken';
 
 const MAX_CODES_A_DAY = 10;
+
+// The operator pays for each SMS, and a sender can name any number of phones.
+const SMS_CODES_PER_SENDER: RateLimit = {
+  name: 'sms-codes',
+  max: 500,
+  window: { days: 1 },
+  message:
+    'No more SMS codes can be sent for this sender today. Try again tomorrow.',
+};
 
 /** Replaces the recipient's one-time code with a new one, which a job sends. */
 export async function requestCode(
@@ -23,7 +33,7 @@ export async function requestCode(
   const { documentId, recipientId, linkVersion } = claims;
 
   await changeDocument(services, documentId, async change => {
-    const { tx, now } = change;
+    const { tx, document, now } = change;
     const recipient = liveRecipient(change, claims);
     if (
       recipient.authType !== 'email_otp' &&
@@ -39,6 +49,9 @@ export async function requestCode(
     const previous = await findOneTimeCode(tx, recipient);
     if (previous) {
       assertMayResend(previous, now);
+    }
+    if (recipient.authType === 'sms_otp') {
+      await throttle(services, SMS_CODES_PER_SENDER, document.senderEmail, tx);
     }
 
     const requestId = randomUUID();

@@ -16,8 +16,8 @@ import {
 } from '@paraph/domain/schemas/signing';
 
 import { loadDetail } from '../documents/loadDetail';
-import { recipientRequest, senderRequest } from '../documents/requests';
-import { originOf } from '../platform/auth/caller';
+import { recipientRequest } from '../documents/requests';
+import { accountCallerOf, originOf } from '../platform/auth/caller';
 import type { App } from '../platform/http/App';
 import { emptyReply } from '../platform/http/replies';
 import type { Services } from '../platform/services';
@@ -53,7 +53,8 @@ function openingRoutes(app: App, services: Services): void {
     },
     request =>
       issueSigningToken(services, {
-        ...senderRequest(request),
+        caller: accountCallerOf(request),
+        documentId: request.params.id,
         ...request.body,
       }),
   );

@@ -2,7 +2,7 @@ import type { SigningClaims } from '../platform/auth/signingSession';
 import type { Keys } from '../platform/keys';
 import type { Services } from '../platform/services';
 
-export type LinkAddress = Omit<SigningClaims, 'userId'>;
+export type LinkAddress = Omit<SigningClaims, 'userId' | 'signInId'>;
 
 const PURPOSE = 'signing-link';
 

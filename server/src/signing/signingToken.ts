@@ -1,8 +1,9 @@
 import {
+  readSigningClaims,
   type SigningClaims,
   signingSessionToken,
 } from '../platform/auth/signingSession';
-import { readToken, type TokenKind } from '../platform/auth/tokens';
+import type { TokenKind } from '../platform/auth/tokens';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { readLinkToken } from './signingLink';
@@ -21,9 +22,9 @@ export async function readSigningToken(
 ): Promise<SigningClaims> {
   const address = readLinkToken(services.keys, token);
   if (address) {
-    return { ...address, userId: null };
+    return { ...address, userId: null, signInId: null };
   }
-  const fromApp = await readToken(services, appSigningToken, token);
+  const fromApp = await readSigningClaims(services, appSigningToken, token);
   if (!fromApp) {
     throw new Refusal(
       404,
@@ -31,5 +32,5 @@ export async function readSigningToken(
       'This link is not valid. Check that all of it was copied from the mail.',
     );
   }
-  return fromApp.claims;
+  return fromApp;
 }

@@ -3,6 +3,7 @@ import type { Draft } from '@paraph/domain/schemas/drafts';
 import type { DraftField } from '@paraph/domain/schemas/fields';
 
 import { findOwnReadyFile } from '../../files/readyFile';
+import type { CallerUser } from '../../platform/auth/caller';
 import type { Tx } from '../../platform/database/database';
 import type { RecipientRow } from '../../platform/database/tables/documents';
 import { Refusal } from '../../platform/refusal';
@@ -11,19 +12,19 @@ import { hashAccessCode } from '../../signing/accessCode';
 import { type DraftContent, settingsOf, setUpOf } from './draftContent';
 
 interface GivenDraft {
-  ownerId: string;
+  owner: CallerUser;
   draft: Draft;
   storedRecipients: RecipientRow[];
 }
 
 async function countPages(
   tx: Tx,
-  { ownerId, draft }: GivenDraft,
+  { owner, draft }: GivenDraft,
 ): Promise<number> {
   if (draft.fileId === null) {
     return 0;
   }
-  const file = await findOwnReadyFile(tx, ownerId, draft.fileId);
+  const file = await findOwnReadyFile(tx, owner.id, draft.fileId);
   if (!file) {
     throw new Refusal(
       404,
@@ -32,6 +33,23 @@ async function countPages(
     );
   }
   return file.pages.length;
+}
+
+/** Not refused if it is gone: a draft made offline may outlive its template. */
+async function ownTemplateId(
+  tx: Tx,
+  { owner, draft }: GivenDraft,
+): Promise<string | null> {
+  if (draft.templateId === null) {
+    return null;
+  }
+  const template = await tx
+    .selectFrom('templates')
+    .select('id')
+    .where('id', '=', draft.templateId)
+    .where('ownerId', '=', owner.id)
+    .executeTakeFirst();
+  return template?.id ?? null;
 }
 
 function invalidField(field: DraftField, fault: string): Refusal {
@@ -60,22 +78,28 @@ export async function acceptDraft(
   tx: Tx,
   given: GivenDraft,
 ): Promise<DraftContent> {
-  const { draft, storedRecipients } = given;
+  const { owner, draft, storedRecipients } = given;
   const pageCount = await countPages(tx, given);
   assertFieldsBelong(draft, pageCount);
+  const templateId = await ownTemplateId(tx, given);
 
   const storedHashes = new Map(
     storedRecipients.map(({ id, accessCodeHash }) => [id, accessCodeHash]),
   );
   return {
-    settings: settingsOf({ ...draft, pageCount }),
+    settings: settingsOf({ ...draft, pageCount, templateId }),
     recipients: draft.recipients.map((recipient, index) =>
       setUpOf({
         ...recipient,
         phone: recipient.phone || null,
         colourIndex: recipient.colourIndex ?? index,
         accessCodeHash: recipient.accessCode
-          ? hashAccessCode(keys, recipient.id, recipient.accessCode)
+          ? hashAccessCode(
+              keys,
+              owner.email,
+              recipient.id,
+              recipient.accessCode,
+            )
           : (storedHashes.get(recipient.id) ?? null),
       }),
     ),

@@ -38,7 +38,7 @@ export async function editDraft(
   }
 
   const edit = await acceptDraft(services, tx, {
-    ownerId: caller.user.id,
+    owner: caller.user,
     draft,
     storedRecipients: change.recipients,
   });

@@ -1,7 +1,7 @@
 import type { SavedDraft } from '@paraph/domain/schemas/documents';
-import { sql } from 'kysely';
 
 import { inTransaction, type Tx } from '../../platform/database/database';
+import { lockName } from '../../platform/database/lockName';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { changeLockedDocument } from '../changeDocument';
@@ -21,9 +21,7 @@ export async function saveDraft(
 
   const outcome = await inTransaction(services.db, async tx => {
     // A new draft has no row to lock, and its first save may arrive twice.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${documentId}, 0))`.execute(
-      tx,
-    );
+    await lockName(tx, documentId);
     const locked = await lockDocument(tx, documentId);
     return locked
       ? changeLockedDocument(services, tx, locked, change =>
@@ -45,7 +43,7 @@ async function saveNewDraft(
   await assertNeverDeleted(tx, request);
 
   const content = await acceptDraft(services, tx, {
-    ownerId: caller.user.id,
+    owner: caller.user,
     draft,
     storedRecipients: [],
   });

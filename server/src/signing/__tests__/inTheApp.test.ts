@@ -245,3 +245,27 @@ describe('a guest', () => {
     );
   });
 });
+
+describe('once the sign-in has ended', () => {
+  async function openThenSignOut() {
+    const tenant = await signUp(server);
+    const recipient = aRecipient({ email: tenant.email });
+    const { id } = await sendDocument(owner, { recipients: [recipient] });
+    const token = await appToken(tenant, id, recipient);
+    const signer = await openSigning(server, token);
+    await tenant.post('/auth/logout', { refreshToken: tenant.refreshToken });
+    return { token, signer };
+  }
+
+  it('its signing token opens nothing', async () => {
+    const { token } = await openThenSignOut();
+
+    await expect(openSigning(server, token)).rejects.toThrow('link_invalid');
+  });
+
+  it('its signing session can do nothing', async () => {
+    const { signer } = await openThenSignOut();
+
+    expect((await signer.consent()).status).toBe(401);
+  });
+});

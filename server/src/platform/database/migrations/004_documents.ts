@@ -78,7 +78,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       access_code_hash text,
       state text not null check (state in
         ('pending', 'sent', 'viewed', 'signed', 'reviewed', 'declined')),
-      problem text check (problem in ('mail_refused', 'locked_out')),
+      problem text check (problem in ('mail_refused', 'sms_failed', 'locked_out')),
       decline_reason text,
       link_version integer not null default 1,
       wrong_access_codes integer not null default 0,
