@@ -59,6 +59,14 @@ describe('a refusal', () => {
     );
   });
 
+  it('meets a body of a million tiny values', async () => {
+    const account = await signUp(server);
+
+    expect(
+      await account.patch('/me', { name: Array(1e6).fill(0) }),
+    ).toMatchObject(refusal(413, 'too_large'));
+  });
+
   it('asks for a login before it looks at the body', async () => {
     expect(await postRaw('/team', '{')).toMatchObject(
       refusal(401, 'unauthorized'),
@@ -92,6 +100,32 @@ it.each(['application/json', 'application/x-www-form-urlencoded'])(
     ).toBe(200);
   },
 );
+
+it.each(['/documents', '/notifications'])(
+  'takes a blank limit and cursor as not given to %s',
+  async path => {
+    const account = await signUp(server);
+
+    expect(await bodyOf(account.get(`${path}?limit=&cursor=`))).toEqual({
+      items: [],
+      nextCursor: null,
+    });
+  },
+);
+
+it('logs who was refused, and why', async () => {
+  const account = await signUp(server, { confirmed: false });
+  const logged = () => server.logLines.map(line => JSON.parse(line));
+
+  await account.post('/team', { name: 'Example Lettings' });
+
+  const { reqId } = await waitUntil('the line of the request', () =>
+    logged().find(line => line.caller?.userId === account.user.id),
+  );
+  expect(logged()).toContainEqual(
+    expect.objectContaining({ reqId, code: 'email_unconfirmed' }),
+  );
+});
 
 it('lets no cache keep a reply', async () => {
   const account = await signUp(server);

@@ -185,3 +185,11 @@ it('carries on after the database has dropped every connection', async () => {
 
   expect(heard.event).toEqual({ documentId: 'lease' });
 });
+
+it('has the database end the transactions of a server that falls silent', async () => {
+  const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(
+    one.services.db,
+  );
+
+  expect(rows).toEqual([{ idleInTransactionSessionTimeout: '2min' }]);
+});

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -74,6 +74,20 @@ describe('on disk', () => {
   });
 
   behavesAsStorage();
+
+  it('writes nothing where its volume is no longer mounted', async ({
+    onTestFinished,
+  }) => {
+    const mountPoint = await mkdtemp(path.join(tmpdir(), 'paraph-storage-'));
+    onTestFinished(() => rm(mountPoint, { recursive: true }));
+    const unmounted = await openDiskStorage(mountPoint);
+    await rm(mountPoint, { recursive: true });
+    await mkdir(mountPoint);
+
+    await expect(unmounted.write('files/f/lease.pdf', lease)).rejects.toThrow(
+      'ENOENT',
+    );
+  });
 
   it('refuses a key that leads outside its directory', async () => {
     await expect(storage.write('../beside.pdf', lease)).rejects.toThrow(

@@ -31,6 +31,13 @@ export type Tx = Transaction<Tables> & {
 
 const CONNECT_TIMEOUT_MS = 30_000;
 
+const CONNECTION_SETTINGS = [
+  // PostgreSQL would spend longer compiling a list's query than running it.
+  'set jit = off',
+  // A machine that loses power says no goodbye, and would keep its locks for hours.
+  "set idle_in_transaction_session_timeout = '2min'",
+].join(';');
+
 export function createPool(url: string, size: number, log: Log): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -56,9 +63,8 @@ export function createDb(pool: pg.Pool): Db {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool,
-      // PostgreSQL would spend longer compiling a list's query than running it.
       async onCreateConnection(connection) {
-        await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+        await connection.executeQuery(CompiledQuery.raw(CONNECTION_SETTINGS));
       },
     }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

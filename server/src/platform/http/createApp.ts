@@ -7,6 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 
+import type { Caller } from '../auth/caller';
 import type { Config } from '../config';
 import { notFound } from '../refusal';
 import { tooManyRequests } from '../throttle';
@@ -59,11 +60,20 @@ function logRequests(app: App): void {
         status: reply.statusCode,
         ms: Math.round(reply.elapsedTime),
         ip: request.ip,
+        caller: request.caller ? describeCaller(request.caller) : undefined,
       },
       'request',
     );
     done();
   });
+}
+
+function describeCaller(caller: Caller): object {
+  if (caller.kind === 'signing') {
+    const { documentId, recipientId } = caller.session;
+    return { kind: caller.kind, documentId, recipientId };
+  }
+  return { kind: caller.kind, userId: caller.user.id };
 }
 
 async function setSafeHeaders(app: App): Promise<void> {

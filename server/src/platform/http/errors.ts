@@ -12,6 +12,8 @@ export function sendError(
   const { status, code, message, details } = toRefusal(error);
   if (status >= 500) {
     request.log.error({ err: error }, 'request failed');
+  } else {
+    request.log.info({ code }, 'request refused');
   }
   if (status === 401) {
     reply.header('www-authenticate', 'Bearer');

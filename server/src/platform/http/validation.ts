@@ -7,14 +7,23 @@ type Issue = z.core.$ZodIssue;
 
 /** Checks a part of a request, and refuses it with its first problem. */
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
+  ({ schema, httpPart }) =>
   (data: unknown) => {
-    const result = schema.safeParse(data);
+    const result = schema.safeParse(
+      httpPart === 'querystring' ? withoutBlanks(data) : data,
+    );
     const issue = result.error?.issues[0];
     return issue
       ? { error: new Refusal(400, 'invalid_request', explain(issue, [])) }
       : { value: result.data };
   };
+
+/** Forms and scripts write `?cursor=` for a value that they do not have. */
+function withoutBlanks(query: unknown): object {
+  return Object.fromEntries(
+    Object.entries(query ?? {}).filter(([, value]) => value !== ''),
+  );
+}
 
 function explain(issue: Issue, outerPath: PropertyKey[]): string {
   const path = [...outerPath, ...issue.path];

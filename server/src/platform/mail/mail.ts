@@ -17,8 +17,9 @@ export interface Mail extends MailContent {
   onBehalfOf?: { name: string; email: string };
 }
 
-export type MailOutcome =
-  { status: 'sent' } | { status: 'refused'; reason: string };
+export interface MailOutcome {
+  status: 'sent' | 'refused';
+}
 
 export interface Mailer {
   /** A refusal is final. Rejects on any failure that a retry could mend. */

@@ -55,16 +55,18 @@ const AUTHENTICATION_REQUIRED = 530;
 // A 5xx to the recipient or the message is about this one mail. A 5xx to the
 // login or the sender is the operator's to mend, so the mail is tried again.
 function asRefusal(error: NodemailerError, log: Log): MailOutcome {
-  const { command, responseCode = 0, response = '' } = error;
+  const { command, responseCode } = error;
+  if (!responseCode) {
+    throw error;
+  }
+
+  // Its own words go no further, because a spam filter may quote a signing link.
   const isAboutThisMail = command === 'RCPT TO' || command === 'DATA';
   const isFinal =
     responseCode >= 500 && responseCode !== AUTHENTICATION_REQUIRED;
   if (!isAboutThisMail || !isFinal) {
-    throw error;
+    throw new Error(`The mail server answered ${responseCode} to ${command}.`);
   }
   log.warn({ command, responseCode }, 'mail refused');
-  // A spam filter may quote the link that it disliked, which is a secret.
-  const reason =
-    command === 'DATA' ? `${responseCode} Message refused` : response;
-  return { status: 'refused', reason };
+  return { status: 'refused' };
 }

@@ -5,10 +5,13 @@ import type { Readable } from 'node:stream';
 
 import type { Storage } from './storage';
 
+// Without this file, the directory is only the place where a volume was mounted.
+const MARKER = '.paraph-store';
+
 export async function openDiskStorage(directory: string): Promise<Storage> {
   const root = path.resolve(directory);
   await fs.mkdir(root, { recursive: true, mode: 0o700 });
-  await fs.access(root, fs.constants.W_OK);
+  await fs.writeFile(pathOf(MARKER), '');
 
   function pathOf(key: string): string {
     const resolved = path.resolve(root, key);
@@ -19,7 +22,10 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
   }
 
   return {
-    write: async (key, content) => writeDurably(pathOf(key), content),
+    async write(key, content) {
+      await fs.access(pathOf(MARKER));
+      await writeDurably(pathOf(key), content);
+    },
     read: async key => fs.readFile(pathOf(key)),
     async open(key) {
       const file = await fs.open(pathOf(key));
