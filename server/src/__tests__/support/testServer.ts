@@ -61,6 +61,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   };
 }
 
+export type Site = Awaited<ReturnType<typeof createSite>>;
+
 /** What the servers of one installation share. */
 export async function createSite() {
   const databaseName = `paraph_test_${randomBytes(6).toString('hex')}`;
@@ -86,10 +88,7 @@ export async function createSite() {
   };
 }
 
-export async function serveSite(
-  site: Awaited<ReturnType<typeof createSite>>,
-  options: TestServerOptions = {},
-) {
+export async function serveSite(site: Site, options: TestServerOptions = {}) {
   const local = await localSurroundings({
     ...site,
     sms: options.sms === false ? null : site.sms,

@@ -1,5 +1,6 @@
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { DraftInput } from '@paraph/domain/schemas/drafts';
+import type { UploadedFile } from '@paraph/domain/schemas/files';
 import { randomUUID } from 'node:crypto';
 
 import { makeContractPdf } from '../../../../../dev/samples/contractPdf';
@@ -46,13 +47,13 @@ export function aField(
 /** Answers with the file's id once it is ready. */
 export async function uploadPdf(owner: Account, bytes: Uint8Array) {
   const { id } = await bodyOf(
-    owner.upload('/files', [{ name: 'lease.pdf', bytes }]),
+    owner.upload<UploadedFile>('/files', [{ name: 'lease.pdf', bytes }]),
   );
   await waitUntil('the file to be ready', async () => {
-    const { status } = await bodyOf(owner.get(`/files/${id}`));
+    const { status } = await bodyOf(owner.get<UploadedFile>(`/files/${id}`));
     return status === 'ready';
   });
-  return id as string;
+  return id;
 }
 
 const leases = new WeakMap<Account, Promise<string>>();

@@ -1,5 +1,9 @@
 import type { Field } from '@paraph/domain/schemas/documents';
-import type { SigningSession } from '@paraph/domain/schemas/signing';
+import type {
+  Disclosure,
+  SigningSession,
+  SigningToken,
+} from '@paraph/domain/schemas/signing';
 
 import { ApiClient } from '../../../../../dev/apiClient';
 import { type Account, bodyOf } from '../../../__tests__/support/accounts';
@@ -34,11 +38,11 @@ export async function appToken(
   recipient: { id: string },
 ) {
   const { token } = await bodyOf(
-    account.post(`/documents/${documentId}/signing-token`, {
+    account.post<SigningToken>(`/documents/${documentId}/signing-token`, {
       recipientId: recipient.id,
     }),
   );
-  return token as string;
+  return token;
 }
 
 function sampleValue({ type, options }: Field) {
@@ -63,7 +67,9 @@ export class Signer extends ApiClient {
   }
 
   async consent() {
-    const { version } = await bodyOf(this.get('/signing/disclosure'));
+    const { version } = await bodyOf(
+      this.get<Disclosure>('/signing/disclosure'),
+    );
     return this.post(`${this.path}/consent`, { version });
   }
 
@@ -97,7 +103,7 @@ export async function openSigning(
   code?: string,
 ) {
   const session = await bodyOf(
-    new ApiClient(url).post('/signing/open', { token, code }),
+    new ApiClient(url).post<SigningSession>('/signing/open', { token, code }),
   );
   return new Signer(url, session);
 }
