@@ -4,7 +4,17 @@ const { withNativeWind } = require('nativewind/metro');
 const path = require('node:path');
 
 // Metro neither watches these folders nor lets the app import from them.
-const NOT_THE_APP = ['.data', 'bench', 'dev', 'e2e', 'server', 'vendor', 'web'];
+const NOT_THE_APP = [
+  '.data',
+  'android',
+  'bench',
+  'dev',
+  'e2e',
+  'ios',
+  'server',
+  'vendor',
+  'web',
+];
 
 const defaults = getDefaultConfig(__dirname);
 const blockList = NOT_THE_APP.map(
