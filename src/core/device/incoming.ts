@@ -36,7 +36,8 @@ async function receive(url: string): Promise<void> {
 }
 
 function lentFile(url: string): LentFile | null {
-  // iOS hands over a copy. On Android, a `file:` could name a private file.
+  // iOS hands over a copy, because Info.plist turns down opening in place. On
+  // Android, a `file:` could name one of our private files.
   if (Platform.OS === 'ios' && url.startsWith('file:')) {
     return { uri: url, name: readName(url.split('/').pop()) };
   }

@@ -27,7 +27,8 @@ export async function keepFile({ uri, name }: LentFile): Promise<LocalFile> {
     await makeFolderFor(path);
     await fs.cp(temporaryCopy ?? uri, absolutePath(path));
     if (temporaryCopy) {
-      await fs.unlink(temporaryCopy);
+      // A leftover is no reason to refuse the file.
+      await fs.unlink(temporaryCopy).catch(() => undefined);
     }
     const { size } = await fs.stat(absolutePath(path));
     return { path, name, size };

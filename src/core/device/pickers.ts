@@ -27,7 +27,9 @@ const PHOTO_OPTIONS: OptionsCommon = {
 export const pickers: Pickers = {
   // Every type is offered, because a file's bytes decide, and not its name.
   pickFiles: async () => {
-    const picked = await unlessCancelled(pick({ allowMultiSelection: true }));
+    const picked = await unlessCancelled(
+      pick({ mode: 'import', allowMultiSelection: true }),
+    );
     return keepFiles(
       picked.map(({ uri, name }) => ({
         uri,

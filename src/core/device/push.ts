@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -42,15 +43,17 @@ async function display({ id, documentId, text }: PushMessage): Promise<void> {
     name: i18n.t('core:tabs.Documents'),
     importance: AndroidImportance.HIGH,
   });
+  // On Android, Notifee reads the text as HTML.
+  const body = Platform.OS === 'android' ? escapeHtml(text) : text;
   await notifee.displayNotification({
     id,
-    // On Android, Notifee reads the text as HTML.
-    body: Platform.OS === 'android' ? escapeHtml(text) : text,
+    body,
     data: { documentId },
     android: {
       channelId,
       smallIcon: 'ic_notification',
       color: lightPalette.accent,
+      style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: 'default' },
     },
   });

@@ -23,6 +23,7 @@ function launch({ os = 'ios', state = 'active', answer = AUTHORIZED } = {}) {
     __esModule: true,
     default: notifee,
     AndroidImportance: { HIGH: 4 },
+    AndroidStyle: { BIGTEXT: 1 },
     AuthorizationStatus: { AUTHORIZED },
     EventType: { PRESS },
   }));
