@@ -1,13 +1,13 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
-import type { ReactNode, RefObject } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { SheetTextInput } from '../styles/styled';
 import { useColours } from '../styles/theme';
 
 export interface BareInputProps extends TextInputProps {
-  ref?: RefObject<TextInput | null>;
+  ref?: Ref<TextInput>;
 }
 
 /** A text input with no frame. In a sheet, it lifts the sheet on focus. */
@@ -27,7 +27,9 @@ export function BareInput({
       {...props}
       // The two inputs type their refs differently; a function suits both.
       ref={(input: TextInput | null | undefined) => {
-        if (ref) {
+        if (typeof ref === 'function') {
+          ref(input ?? null);
+        } else if (ref) {
           ref.current = input ?? null;
         }
       }}

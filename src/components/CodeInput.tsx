@@ -56,7 +56,6 @@ export function CodeInput({
           autoFocus={autoFocus}
           inputMode='numeric'
           autoComplete='one-time-code'
-          caretHidden
           // iOS gives no touches to a view that is wholly transparent.
           className='absolute inset-0 opacity-[0.02]'
         />

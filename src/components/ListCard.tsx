@@ -16,7 +16,6 @@ interface ListCardProps {
   /** Read out after the title. By default it is the subtitle. */
   hint?: string;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function ListCard({
@@ -27,7 +26,6 @@ export function ListCard({
   trailing,
   hint = subtitle,
   onPress,
-  onLongPress,
 }: ListCardProps): ReactNode {
   const layout = 'flex-1 flex-row items-center gap-3 p-4';
   const content = (
@@ -58,7 +56,6 @@ export function ListCard({
           aria-label={title}
           accessibilityHint={hint}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           className={layout}>
           {content}
         </Touchable>

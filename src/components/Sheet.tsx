@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SheetPanel, type SheetProps } from './SheetPanel';
@@ -12,6 +12,7 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { visible } = props;
+  const id = useId();
   const isFocused = useIsFocused();
   const [isOnScreen, setOnScreen] = useState(false);
 
@@ -47,7 +48,8 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Portal>
       <SheetPanel
-        key={timesOpened}
+        // All sheets are siblings in the portal, so the key names this one too.
+        key={`${id}-${timesOpened}`}
         {...(visible ? props : lastShown.current)}
         visible={visible}
         isSetAside={!isFocused}

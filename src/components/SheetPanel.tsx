@@ -12,7 +12,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColours } from '../styles/theme';
@@ -23,6 +23,11 @@ import { useCoverScreens } from './SheetProvider';
 import { Text } from './Text';
 
 const GAP_UNDER_STATUS_BAR = 16;
+
+// The outline sets a dark sheet off from its backdrop; its sides are off screen.
+const styles = StyleSheet.create({
+  ground: { borderRadius: 16, borderWidth: 1, marginHorizontal: -1 },
+});
 
 export interface SheetProps {
   visible: boolean;
@@ -52,7 +57,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [hasEdits, setHasEdits] = useState(false);
   const [isAsking, setAsking] = useState(false);
@@ -117,7 +122,10 @@ export function SheetPanel({
         enableContentPanningGesture={false}
         keyboardBlurBehavior='restore'
         backdropComponent={renderBackdrop}
-        backgroundStyle={{ backgroundColor: colours.surface, borderRadius: 16 }}
+        backgroundStyle={[
+          styles.ground,
+          { backgroundColor: colours.surface, borderColor: colours.line },
+        ]}
         handleIndicatorStyle={{ backgroundColor: colours.line, width: 40 }}
         onChange={index => onScreenChange(index >= 0)}
         onClose={() => {
@@ -128,6 +136,7 @@ export function SheetPanel({
         }}>
         <BottomSheetScrollView
           keyboardShouldPersistTaps='handled'
+          contentContainerStyle={{ paddingLeft: left, paddingRight: right }}
           stickyHeaderIndices={[0]}>
           <View>
             <View className='flex-row items-center gap-2 bg-surface pb-2 pl-5 pr-3'>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { toApiError } from '../core/http/apiError';
+import { useAttempt } from './useAttempt';
 
 export interface Task {
   run: () => void;
@@ -12,18 +12,12 @@ export interface Task {
 /** Work that a press starts, and that may take a while or be refused. */
 export function useTask(work: () => unknown): Task {
   const [isRunning, setRunning] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const { attempt, failure } = useAttempt();
 
   const run = async (): Promise<void> => {
     setRunning(true);
-    setFailure(null);
-    try {
-      await work();
-    } catch (error) {
-      setFailure(toApiError(error).message);
-    } finally {
-      setRunning(false);
-    }
+    await attempt(work);
+    setRunning(false);
   };
 
   return { run: () => void run(), isRunning, failure };

@@ -1,8 +1,7 @@
 import { type FormikErrors, setIn, useFormik } from 'formik';
-import { useState } from 'react';
 import type { ZodType } from 'zod';
 
-import { toApiError } from '../core/http/apiError';
+import { useAttempt } from './useAttempt';
 
 interface ZodFormOptions<Values, Parsed> {
   schema: ZodType<Parsed>;
@@ -33,7 +32,6 @@ export interface ZodForm<Values> {
     value: Values[Name],
   ) => void;
   setValues: (patch: Partial<Values>) => void;
-  reset: (values?: Values) => void;
   submit: () => void;
 }
 
@@ -60,19 +58,12 @@ export function useZodForm<Values extends object, Parsed>({
   initialValues,
   onSubmit,
 }: ZodFormOptions<Values, Parsed>): ZodForm<Values> {
-  const [failure, setFailure] = useState<string | null>(null);
+  const { attempt, failure } = useAttempt();
 
   const formik = useFormik<Values>({
     initialValues,
     validate: values => firstErrors(schema, values),
-    onSubmit: async values => {
-      setFailure(null);
-      try {
-        await onSubmit(schema.parse(values));
-      } catch (error) {
-        setFailure(toApiError(error).message);
-      }
-    },
+    onSubmit: values => attempt(() => onSubmit(schema.parse(values))),
   });
 
   return {
@@ -91,7 +82,6 @@ export function useZodForm<Values extends object, Parsed>({
     },
     setValue: (name, value) => void formik.setFieldValue(name, value),
     setValues: patch => void formik.setValues({ ...formik.values, ...patch }),
-    reset: values => formik.resetForm({ values }),
     submit: () => {
       if (!formik.isSubmitting) {
         void formik.submitForm();

@@ -1,16 +1,26 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import '../../i18n';
 import { fillIn, tap } from '../../../e2e/app/support/actions';
 import { Button } from '../Button';
 import { CodeInput } from '../CodeInput';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Dropdown } from '../Dropdown';
 import { Input } from '../Input';
 import { Loaded } from '../Loaded';
+import { ReasonSheet } from '../ReasonSheet';
 import { Sheet } from '../Sheet';
 import { SheetProvider } from '../SheetProvider';
 import { Text } from '../Text';
+import { ToastHost } from '../ToastHost';
 
 it('takes no press on a busy button', async () => {
   const onPress = jest.fn();
@@ -40,6 +50,25 @@ it('hides a password until it is asked for', async () => {
     'secureTextEntry',
     false,
   );
+});
+
+it('lets a screen reader swipe to a dropdown’s next option', async () => {
+  const options = ['Monthly', 'Yearly'].map(value => ({ value, label: value }));
+  const onChange = jest.fn();
+  await render(
+    <Dropdown
+      label='Term'
+      options={options}
+      value='Monthly'
+      onChange={onChange}
+    />,
+  );
+
+  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(onChange).toHaveBeenCalledWith('Yearly');
 });
 
 describe('Sheet', () => {
@@ -74,6 +103,61 @@ describe('Sheet', () => {
 
     expect(screen.getByText('Behind')).toBeVisible();
   });
+});
+
+it('gives a sheet none of the state of the one that it replaces', async () => {
+  const app = open => (
+    <NavigationContainer>
+      <SheetProvider>
+        {['Revoke', 'Decline'].map(name => (
+          <ReasonSheet
+            key={name}
+            visible={open === name}
+            title={name}
+            body=''
+            confirmLabel={name}
+            onClose={() => {}}
+            onConfirm={() => {}}
+          />
+        ))}
+      </SheetProvider>
+    </NavigationContainer>
+  );
+  await render(app(null));
+  await screen.rerender(app('Revoke'));
+  await fillIn('Reason', 'Wrong flat');
+
+  await screen.rerender(app('Decline'));
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+});
+
+it('shows a refusal that comes after its sheet was closed', async () => {
+  let refuse;
+  const app = visible => (
+    <NavigationContainer>
+      <SheetProvider>
+        <ConfirmSheet
+          visible={visible}
+          title='Leave?'
+          body=''
+          confirmLabel='Leave'
+          onClose={() => {}}
+          onConfirm={() => new Promise((_resolve, reject) => (refuse = reject))}
+        />
+      </SheetProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+  await render(app(true));
+  await tap('Leave');
+  await screen.rerender(app(false));
+
+  await act(() =>
+    refuse({ status: 409, code: 'refused', message: 'Not now.' }),
+  );
+
+  expect(await screen.findByText('Not now.')).toBeOnTheScreen();
 });
 
 describe('Loaded', () => {

@@ -20,6 +20,7 @@ import { AttentionBanners } from './components/AttentionBanners';
 import { DetailSkeleton } from './components/DetailSkeleton';
 import { Facts } from './components/Facts';
 import { History } from './components/History';
+import { OpenedDraft } from './components/OpenedDraft';
 import { RecipientList } from './components/RecipientList';
 import { SummaryCard } from './components/SummaryCard';
 import { useActions } from './hooks/useActions';
@@ -49,6 +50,7 @@ function Detail({ document, onRefresh }: DetailProps): ReactNode {
     <>
       <ScrollBody onRefresh={onRefresh}>
         <SummaryCard document={document} now={now} />
+        {document.status === 'draft' && <OpenedDraft draftId={document.id} />}
         <AttentionBanners document={document} now={now} />
         <RecipientList document={document} now={now} />
         <RowGroup caption={t('actions.caption')}>

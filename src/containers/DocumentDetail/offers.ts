@@ -92,6 +92,7 @@ export function offersFor(
 
   const offers = allowedActions(document, now)
     .filter(action => action !== 'send')
+    .filter(action => action !== 'read' || document.pageCount > 0)
     .map(action => ({
       action,
       label: labelOf(action, document, now),

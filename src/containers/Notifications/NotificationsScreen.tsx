@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -32,13 +32,11 @@ export function NotificationsScreen(): ReactNode {
     <Screen>
       <Header leading='none' title={t('title')}>
         {unread > 0 && (
-          <Button
-            variant='plain'
-            compact
+          <IconButton
+            icon='check-all'
             label={t('markAllRead')}
             disabled={!isOnline || marking.isLoading}
             onPress={() => void markAllRead().unwrap().catch(showErrorToast)}
-            className='-mr-1.5 max-w-[50%]'
           />
         )}
       </Header>

@@ -10,6 +10,7 @@ import type { TextColour } from '../../../styles/tones';
 
 // Narrower than this, at the normal text size, a tile would break its label.
 const MIN_TILE_WIDTH = 100;
+const MAX_COUNT_BESIDE_ICON = 999;
 
 const ROWS: DashboardGroup[][] = [
   ['waiting_for_me', 'waiting_for_others'],
@@ -43,11 +44,13 @@ function CountTile({ group, count, onPress }: CountTileProps): ReactNode {
       onPress={onPress}
       style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
       className='grow rounded-lg border border-line bg-surface py-3 pl-3 pr-1'>
-      <View className='flex-row items-center justify-between overflow-hidden pr-2'>
+      <View className='flex-row items-center justify-between pr-2'>
         <Text size={26} weight='bold' colour={isAlarming ? 'danger' : 'ink'}>
-          {count}
+          {t('total', { total: count })}
         </Text>
-        <Icon name={icon} size={20} colour={count > 0 ? colour : 'muted'} />
+        {count <= MAX_COUNT_BESIDE_ICON && (
+          <Icon name={icon} size={20} colour={count > 0 ? colour : 'muted'} />
+        )}
       </View>
       <Text size={12} colour='muted'>
         {label}

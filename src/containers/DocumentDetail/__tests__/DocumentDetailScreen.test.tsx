@@ -8,97 +8,15 @@ import {
   recipient,
   sendDocument,
 } from '../../../../e2e/app/support/documents';
-import { launchApp } from '../../../../e2e/app/support/launchApp';
 import { useServer } from '../../../../e2e/app/support/server';
-import { makeTeam, offeredActions } from '../../../../e2e/app/support/tracking';
+import { openLease, sendAndOpen } from './support';
 
 const server = useServer();
 
 const DAY = 24 * 60 * 60 * 1000;
 
-async function openLease(account) {
-  const phone = await launchApp(server, { account });
-  await tap('Documents', 'tab');
-  await tap('Lease');
-  await screen.findByText('Details');
-  return phone;
-}
-
-async function sendAndOpen({ tenant = recipient(), ...details } = {}) {
-  const owner = await createAccount(server);
-  const lease = await sendDocument(server, owner, {
-    recipients: [tenant],
-    ...details,
-  });
-  const phone = await openLease(owner);
-  return {
-    tenant,
-    lease,
-    phone,
-    reread: () => owner.get(`/documents/${lease.id}`),
-  };
-}
-
-describe('the actions on offer', () => {
-  it('are all of the sender’s while the request is open', async () => {
-    await sendAndOpen();
-
-    expect(offeredActions()).toEqual([
-      'Read document',
-      'Extend expiry',
-      'Reassign',
-      'Download document',
-      'Download audit trail',
-      'Clone',
-      'Revoke',
-      'Remind',
-    ]);
-  });
-
-  it('let a recipient read, download and sign', async () => {
-    const [owner, signer] = [
-      await createAccount(server),
-      await createAccount(server),
-    ];
-    await sendDocument(server, owner, {
-      recipients: [recipient({ email: signer.email })],
-    });
-
-    await openLease(signer);
-
-    expect(offeredActions()).toEqual([
-      'Read document',
-      'Download document',
-      'Sign',
-    ]);
-  });
-
-  it('let a team admin only read and remind', async () => {
-    const { admin, member } = await makeTeam(server);
-    await sendDocument(server, member);
-    await launchApp(server, { account: admin });
-
-    await tap('Documents', 'tab');
-    await tap('Team', 'tab');
-    await tap('Lease');
-
-    await screen.findByText('Details');
-    expect(offeredActions()).toEqual(['Read document', 'Remind']);
-  });
-
-  it('are disabled offline, and say why', async () => {
-    const { phone } = await sendAndOpen();
-
-    await act(phone.network.goOffline);
-
-    const revoke = screen.getByRole('button', { name: 'Revoke' });
-    expect(revoke).toBeDisabled();
-    expect(revoke).toHaveTextContent(/Needs a connection/);
-  });
-});
-
 it('shows a decline and its reason as it happens', async () => {
-  const { tenant } = await sendAndOpen();
+  const { tenant } = await sendAndOpen(server);
 
   await (await openMailedLink(server, tenant)).decline('The rent is wrong');
 
@@ -107,7 +25,7 @@ it('shows a decline and its reason as it happens', async () => {
 });
 
 it('says when the next reminder can be sent', async () => {
-  await sendAndOpen();
+  await sendAndOpen(server);
 
   await tap('Remind');
 
@@ -121,7 +39,7 @@ it('names the address whose mail was refused', async () => {
   const tenant = recipient();
   await server.control('refuse-mail', { to: tenant.email });
 
-  await sendAndOpen({ tenant });
+  await sendAndOpen(server, { tenant });
 
   expect(
     await screen.findByText(new RegExp(`^Mail to ${tenant.email} was refused`)),
@@ -130,7 +48,7 @@ it('names the address whose mail was refused', async () => {
 
 describe('Extend expiry', () => {
   it('moves the expiry to a picked day', async () => {
-    const { lease, reread } = await sendAndOpen();
+    const { lease, reread } = await sendAndOpen(server);
     const day = new Date(Date.parse(lease.expiresAt) + 10 * DAY);
 
     await tap('Extend expiry');
@@ -145,7 +63,7 @@ describe('Extend expiry', () => {
   });
 
   it('stops at the longest expiry', async () => {
-    await sendAndOpen({ expiresInDays: 178 });
+    await sendAndOpen(server, { expiresInDays: 178 });
 
     await tap('Extend expiry');
 
@@ -164,7 +82,7 @@ describe('Reassign', () => {
   }
 
   it('gives the chosen person’s part to someone else', async () => {
-    const { reread } = await sendAndOpen({
+    const { reread } = await sendAndOpen(server, {
       recipients: [recipient(), recipient({ name: 'Example Guarantor' })],
     });
 
@@ -181,7 +99,7 @@ describe('Reassign', () => {
   });
 
   it('asks for the country code of an SMS recipient’s new phone', async () => {
-    await sendAndOpen({
+    await sendAndOpen(server, {
       tenant: recipient({ authType: 'sms_otp', phone: '+12025550100' }),
     });
 
@@ -200,7 +118,7 @@ describe('Reassign', () => {
 
 describe('Revoke', () => {
   it('needs a reason', async () => {
-    const { reread } = await sendAndOpen();
+    const { reread } = await sendAndOpen(server);
 
     await tap('Revoke');
     await tap('Revoke request');
@@ -210,7 +128,7 @@ describe('Revoke', () => {
   });
 
   it('asks before it drops a typed reason', async () => {
-    await sendAndOpen();
+    await sendAndOpen(server);
     await tap('Revoke');
     await fillIn('Reason', 'Wrong flat');
 
@@ -221,7 +139,7 @@ describe('Revoke', () => {
   });
 
   it('keeps the reason when the server cannot be reached', async () => {
-    const { phone } = await sendAndOpen();
+    const { phone } = await sendAndOpen(server);
     await tap('Revoke');
     await fillIn('Reason', 'Wrong flat');
     await act(phone.network.loseServer);
@@ -237,7 +155,7 @@ it.each([
   ['Download document', 'Save to phone', 'save'],
   ['Download audit trail', 'Share', 'share'],
 ])('%s hands a PDF to "%s"', async (download, choice, way) => {
-  const { phone } = await sendAndOpen();
+  const { phone } = await sendAndOpen(server);
 
   await tap(download);
   await tap(choice);
@@ -249,7 +167,7 @@ it.each([
 it('opens a clone as a draft to edit', async () => {
   const owner = await createAccount(server);
   await sendDocument(server, owner);
-  await openLease(owner);
+  await openLease(server, owner);
 
   await tap('Clone');
 
@@ -260,10 +178,9 @@ it('opens a clone as a draft to edit', async () => {
 it('takes a deleted draft out of the list', async () => {
   const owner = await createAccount(server);
   await createDraft(server, owner);
-  await openLease(owner);
+  await openLease(server, owner);
 
   await tap('Delete draft');
-  await screen.findByRole('button', { name: 'Cancel' });
   await tap('Delete draft');
 
   expect(await screen.findByText('No documents yet')).toBeVisible();

@@ -13,7 +13,7 @@ export function DetailSkeleton(): ReactNode {
           <Bone className='h-6 w-4/5' />
           <Bone className='h-3 w-3/5' />
         </View>
-        <Bone className='h-20 w-16' />
+        <Bone className='h-16 w-12' />
       </Card>
       <Bone className='mt-3 h-3 w-1/4' />
       <RowBones rows={3} />

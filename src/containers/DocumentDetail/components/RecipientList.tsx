@@ -32,6 +32,7 @@ const LOOKS: Record<Shown, { tone: Tone; icon: IconName }> = {
   reviewed: { tone: 'success', icon: 'check' },
   declined: { tone: 'danger', icon: 'close' },
   mail_refused: { tone: 'danger', icon: 'email-alert-outline' },
+  sms_failed: { tone: 'danger', icon: 'message-alert-outline' },
   locked_out: { tone: 'danger', icon: 'lock-outline' },
 };
 

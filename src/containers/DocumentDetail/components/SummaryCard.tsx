@@ -6,7 +6,7 @@ import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 
 import {
   STANDING_LOOKS,
@@ -21,6 +21,9 @@ import { Touchable } from '../../../components/Touchable';
 import { useCachedFile } from '../../../hooks/useCachedFile';
 import { describeProgress } from '../describeProgress';
 import type { SectionProps } from '../types';
+
+// From this text size on, the title needs the card's whole width.
+const LARGE_TEXT = 1.3;
 
 function FirstPage({
   document: { id, fileId },
@@ -38,7 +41,7 @@ function FirstPage({
     <Touchable
       aria-label={t('firstPage')}
       onPress={() => navigation.navigate('DocumentReader', { documentId: id })}
-      className='h-20 w-16 overflow-hidden rounded-sm border border-line bg-paper'>
+      className='h-16 w-12 overflow-hidden rounded-sm border border-line bg-paper'>
       {!!uri && (
         <Image source={{ uri }} resizeMode='contain' className='flex-1' />
       )}
@@ -49,13 +52,15 @@ function FirstPage({
 export function SummaryCard({ document, now }: SectionProps): ReactNode {
   const { t } = useTranslation(['documentDetail', 'documents']);
   const standing = standingOf(document, now);
+  const { fontScale } = useWindowDimensions();
   const showsPage =
+    fontScale < LARGE_TEXT &&
     document.pageCount > 0 &&
     isAllowed('read', document, now) &&
     !needsSigningSession('read', document, now);
 
   return (
-    <View className='gap-3 rounded-xl bg-surface p-5'>
+    <View className='gap-2 rounded-xl bg-surface p-5'>
       <View className='flex-row gap-4'>
         <View className='flex-1 gap-2'>
           <View className='flex-row flex-wrap gap-2'>
@@ -68,14 +73,14 @@ export function SummaryCard({ document, now }: SectionProps): ReactNode {
           <Text role='heading' size={20} weight='bold'>
             {titleOf(document)}
           </Text>
-          <Text size={14} colour='muted' accessibilityLiveRegion='polite'>
-            {describeProgress(document, now)}
-          </Text>
         </View>
         {showsPage && <FirstPage document={document} />}
       </View>
+      <Text size={14} colour='muted' accessibilityLiveRegion='polite'>
+        {describeProgress(document, now)}
+      </Text>
       {!!document.message && (
-        <View className='gap-0.5 rounded-md bg-canvas p-3'>
+        <View className='mt-1 gap-0.5 rounded-md bg-canvas p-3'>
           <Text size={12} weight='bold' colour='muted'>
             {t('message', { name: document.sender.name })}
           </Text>
