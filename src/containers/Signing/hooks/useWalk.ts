@@ -16,8 +16,6 @@ import type { Field } from '@paraph/domain/schemas/documents';
 import type { SignatureKind } from '@paraph/domain/schemas/signatures';
 import { useEffect, useReducer, useState } from 'react';
 
-import { useDevice } from '../../../core/device/DeviceContext';
-
 export interface WalkControls {
   walk: Walkthrough;
   /** What the pad is open for, if it is open. */
@@ -43,11 +41,10 @@ export function useWalk({
   onEntries,
   ...start
 }: WalkOptions): WalkControls {
-  const { config } = useDevice();
   const [walk, dispatch] = useReducer(walkthroughReducer, null, () =>
     startWalkthrough({
       ...start,
-      today: formatDateSigned(new Date(), config.timeZone()),
+      today: formatDateSigned(new Date()),
     }),
   );
   const [padField, setPadField] = useState<Field | null>(null);
