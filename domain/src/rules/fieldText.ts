@@ -79,8 +79,11 @@ export function checkMark(box: Size): Ink {
   );
 }
 
-/** "January 7, 2027": a month in words reads the same in every country. */
-export function formatDateSigned(signedAt: Date, timeZone: string): string {
+/**
+ * "January 7, 2027": a month in words reads the same in every country. The phone
+ * leaves out its own zone, because Hermes throws on some real zone names.
+ */
+export function formatDateSigned(signedAt: Date, timeZone?: string): string {
   return new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
