@@ -6,6 +6,7 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
+import { readUpload } from '../platform/http/readUpload';
 import { Refusal } from '../platform/refusal';
 
 const MEGABYTE = 1024 * 1024;
@@ -31,13 +32,9 @@ export async function receiveParts(
   if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) {
     throw tooLarge();
   }
-  try {
-    return request.isMultipart() ? await saveParts(request, folder) : [];
-  } catch (error) {
-    // Many clients read no reply until they have sent everything.
-    request.raw.unpipe().resume();
-    throw error instanceof Refusal || isDiskError(error) ? error : cutShort();
-  }
+  return request.isMultipart()
+    ? readUpload(request, () => saveParts(request, folder))
+    : [];
 }
 
 async function saveParts(
@@ -91,22 +88,10 @@ async function save(
   return { size, sha256: hash.digest('hex') };
 }
 
-function isDiskError(error: unknown): boolean {
-  return error instanceof Error && 'syscall' in error;
-}
-
 function tooLarge(): Refusal {
   return new Refusal(
     413,
     'file_too_large',
     `A file can be at most ${MAX_FILE_BYTES / MEGABYTE} MB, and this is larger.`,
-  );
-}
-
-function cutShort(): Refusal {
-  return new Refusal(
-    400,
-    'upload_incomplete',
-    'The upload did not arrive whole. Try again.',
   );
 }

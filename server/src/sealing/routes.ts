@@ -1,12 +1,14 @@
 import { verdictSchema } from '@paraph/domain/schemas/signing';
+import type { FastifyRequest } from 'fastify';
 
 import { originOf } from '../platform/auth/caller';
 import { networkOf } from '../platform/auth/network';
 import type { App } from '../platform/http/App';
+import { readUpload } from '../platform/http/readUpload';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
 import { type RateLimit, throttle } from '../platform/throttle';
-import { verifyFile } from './verifyFile';
+import { type Scan, scanFile, verifyFile } from './verifyFile';
 
 // Twice the largest seal: five full uploads, each attached once more.
 const MAX_MEGABYTES = 500;
@@ -34,25 +36,26 @@ export function sealingRoutes(app: App, services: Services): void {
     },
     async request => {
       await throttle(services, CHECKS, networkOf(originOf(request)));
-      const limits = {
-        files: 1,
-        fields: 10,
-        fileSize: MAX_MEGABYTES * 2 ** 20,
-      };
-      const part = request.isMultipart() && (await request.file({ limits }));
-      if (!part) {
-        throw new Refusal(400, 'no_file', 'Choose a PDF to check.');
-      }
-
-      const verdict = await verifyFile(services.db, part.file);
-      if (part.file.truncated) {
-        throw new Refusal(
-          413,
-          'file_too_large',
-          `This file is over ${MAX_MEGABYTES} MB, which is more than Paraph seals.`,
-        );
-      }
-      return verdict;
+      const scan = await readUpload(request, () => scanUpload(request));
+      return verifyFile(services.db, scan);
     },
   );
+}
+
+async function scanUpload(request: FastifyRequest): Promise<Scan> {
+  const limits = { files: 1, fields: 10, fileSize: MAX_MEGABYTES * 2 ** 20 };
+  const part = request.isMultipart() && (await request.file({ limits }));
+  if (!part) {
+    throw new Refusal(400, 'no_file', 'Choose a PDF to check.');
+  }
+
+  const scan = await scanFile(part.file);
+  if (part.file.truncated) {
+    throw new Refusal(
+      413,
+      'file_too_large',
+      `This file is over ${MAX_MEGABYTES} MB, which is more than Paraph seals.`,
+    );
+  }
+  return scan;
 }

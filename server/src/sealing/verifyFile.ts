@@ -6,15 +6,19 @@ import type { Db } from '../platform/database/database';
 
 const MAX_SEAL_IDS = 100;
 
+export interface Scan {
+  sha256: string;
+  sealIds: string[];
+}
+
 /**
  * Authentic is byte for byte what this server sealed. Altered is anything else
- * that names one of its seals. The file streams past, and is never parsed or kept.
+ * that names one of its seals.
  */
 export async function verifyFile(
   db: Db,
-  file: AsyncIterable<Buffer>,
+  { sha256, sealIds }: Scan,
 ): Promise<Verdict> {
-  const { sha256, sealIds } = await scan(file);
   if (sealIds.length === 0) {
     return { result: 'unknown' };
   }
@@ -30,9 +34,8 @@ export async function verifyFile(
   return { result: seals.length > 0 ? 'altered' : 'unknown' };
 }
 
-async function scan(
-  file: AsyncIterable<Buffer>,
-): Promise<{ sha256: string; sealIds: string[] }> {
+/** The file streams past, and is never parsed or kept. */
+export async function scanFile(file: AsyncIterable<Buffer>): Promise<Scan> {
   const hash = createHash('sha256');
   let sealIds: string[] = [];
   let window = Buffer.alloc(0);
