@@ -25,6 +25,8 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
     async write(key, content) {
       await fs.access(pathOf(MARKER));
       await writeDurably(pathOf(key), content);
+      // The volume may have gone in between.
+      await fs.access(pathOf(MARKER));
     },
     read: async key => fs.readFile(pathOf(key)),
     async open(key) {
