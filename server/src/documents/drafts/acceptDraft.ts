@@ -1,4 +1,5 @@
 import { describeField } from '@paraph/domain/rules/fieldValues';
+import { settingsOf } from '@paraph/domain/rules/settingsOf';
 import type { Draft } from '@paraph/domain/schemas/drafts';
 import type { DraftField } from '@paraph/domain/schemas/fields';
 
@@ -9,7 +10,7 @@ import type { RecipientRow } from '../../platform/database/tables/documents';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { hashAccessCode } from '../../signing/accessCode';
-import { type DraftContent, settingsOf, setUpOf } from './draftContent';
+import { type DraftContent, setUpOf } from './draftContent';
 
 interface GivenDraft {
   owner: CallerUser;
@@ -87,7 +88,12 @@ export async function acceptDraft(
     storedRecipients.map(({ id, accessCodeHash }) => [id, accessCodeHash]),
   );
   return {
-    settings: settingsOf({ ...draft, pageCount, templateId }),
+    settings: {
+      ...settingsOf(draft),
+      fileId: draft.fileId,
+      pageCount,
+      templateId,
+    },
     recipients: draft.recipients.map((recipient, index) =>
       setUpOf({
         ...recipient,

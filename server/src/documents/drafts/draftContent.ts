@@ -1,3 +1,5 @@
+import { settingsOf } from '@paraph/domain/rules/settingsOf';
+import type { RequestSettings } from '@paraph/domain/schemas/drafts';
 import type { DraftField } from '@paraph/domain/schemas/fields';
 
 import type { Tx } from '../../platform/database/database';
@@ -9,18 +11,8 @@ import type { StoredDocument } from '../toSummary';
 
 /** All that a sender sets up, apart from what has happened to it since. */
 export interface DraftContent {
-  settings: Pick<
-    DocumentRow,
-    | 'title'
-    | 'message'
-    | 'enforceOrder'
-    | 'expiresInDays'
-    | 'alertDaysBefore'
-    | 'reminderEveryDays'
-    | 'fileId'
-    | 'pageCount'
-    | 'templateId'
-  >;
+  settings: RequestSettings &
+    Pick<DocumentRow, 'fileId' | 'pageCount' | 'templateId'>;
   recipients: RecipientSetUp[];
   fields: DraftField[];
 }
@@ -37,22 +29,6 @@ type RecipientSetUp = Pick<
   | 'authType'
   | 'accessCodeHash'
 >;
-
-export function settingsOf(
-  source: DraftContent['settings'],
-): DraftContent['settings'] {
-  return {
-    title: source.title,
-    message: source.message,
-    enforceOrder: source.enforceOrder,
-    expiresInDays: source.expiresInDays,
-    alertDaysBefore: source.alertDaysBefore,
-    reminderEveryDays: source.reminderEveryDays,
-    fileId: source.fileId,
-    pageCount: source.pageCount,
-    templateId: source.templateId,
-  };
-}
 
 export function setUpOf(recipient: RecipientSetUp): RecipientSetUp {
   return {
@@ -77,8 +53,9 @@ export async function readDraftContent(
     .select('fields')
     .where('documentId', '=', document.id)
     .executeTakeFirstOrThrow();
+  const { fileId, pageCount, templateId } = document;
   return {
-    settings: settingsOf(document),
+    settings: { ...settingsOf(document), fileId, pageCount, templateId },
     recipients: recipients.map(setUpOf),
     fields,
   };
