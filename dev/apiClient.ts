@@ -12,6 +12,14 @@ export interface UploadPart {
   type?: string;
 }
 
+export function toForm(parts: UploadPart[]): FormData {
+  const form = new FormData();
+  for (const { name, bytes, type } of parts) {
+    form.append('file', new Blob([new Uint8Array(bytes)], { type }), name);
+  }
+  return form;
+}
+
 /** A small client of the API. It gives every reply back, refusals too. */
 export class ApiClient {
   constructor(
@@ -41,11 +49,7 @@ export class ApiClient {
   }
 
   upload<Body>(path: string, parts: UploadPart[]): Promise<Reply<Body>> {
-    const form = new FormData();
-    for (const { name, bytes, type } of parts) {
-      form.append('file', new Blob([new Uint8Array(bytes)], { type }), name);
-    }
-    return this.request('POST', path, form);
+    return this.request('POST', path, toForm(parts));
   }
 
   withHeaders(headers: Record<string, string>): ApiClient {

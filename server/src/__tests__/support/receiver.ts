@@ -10,8 +10,15 @@ interface Received {
   body: string;
 }
 
-/** An HTTP server on loopback, for one test. Change `answer` to make it fail. */
+/** A receiver that is closed when the test ends. */
 export async function startReceiver() {
+  const receiver = await openReceiver();
+  onTestFinished(receiver.close);
+  return receiver;
+}
+
+/** An HTTP server on loopback. Change `answer` to make it fail. */
+export async function openReceiver() {
   const requests: Received[] = [];
   const answer = { status: 200, headers: {} };
   const server = createServer(async (request, response) => {
@@ -23,7 +30,7 @@ export async function startReceiver() {
     response.writeHead(answer.status, answer.headers).end();
   });
   const port = await listenOnLoopback(server);
-  onTestFinished(() => void server.close());
+  const close = () => void server.close();
 
-  return { url: `http://127.0.0.1:${port}`, port, requests, answer };
+  return { url: `http://127.0.0.1:${port}`, port, requests, answer, close };
 }
