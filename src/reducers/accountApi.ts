@@ -91,6 +91,7 @@ const accountApi = api.injectEndpoints({
     }),
     capabilities: build.query<Capabilities, void>({
       query: () => ({ url: '/capabilities' }),
+      providesTags: ['Server'],
     }),
   }),
 });

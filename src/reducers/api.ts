@@ -34,6 +34,7 @@ const TAGS = [
   'Me',
   'Notifications',
   'SavedSignatures',
+  'Server',
   'Team',
   'Templates',
   'Webhooks',

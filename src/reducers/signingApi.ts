@@ -1,24 +1,22 @@
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
-import type {
-  Disclosure,
-  SigningSession,
-} from '@paraph/domain/schemas/signing';
+import type { Disclosure } from '@paraph/domain/schemas/signing';
 
 import { api } from './api';
 
-const signingApi = api.injectEndpoints({
+export const signingApi = api.injectEndpoints({
   endpoints: build => ({
     disclosure: build.query<Disclosure, void>({
       query: () => ({ url: '/signing/disclosure', bearer: null }),
+      providesTags: ['Server'],
     }),
     /** The document as its signing session sees it. */
     documentToSign: build.query<
       DocumentDetail,
-      Pick<SigningSession, 'documentId' | 'accessToken'>
+      { documentId: string; bearer: string }
     >({
-      query: ({ documentId, accessToken }) => ({
+      query: ({ documentId, bearer }) => ({
         url: `/documents/${documentId}`,
-        bearer: accessToken,
+        bearer,
       }),
       providesTags: (_reply, _error, { documentId }) => [
         { type: 'Document', id: documentId },

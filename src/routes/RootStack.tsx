@@ -23,6 +23,7 @@ import { NotificationPreferencesScreen } from '../containers/Settings/Notificati
 import { ProfileScreen } from '../containers/Settings/ProfileScreen';
 import { HandOverScreen } from '../containers/Signing/HandOverScreen';
 import { HostingScreen } from '../containers/Signing/HostingScreen';
+import { SigningLinkScreen } from '../containers/Signing/SigningLinkScreen';
 import { SigningScreen } from '../containers/Signing/SigningScreen';
 import { TeamScreen } from '../containers/Team/TeamScreen';
 import { UseTemplateScreen } from '../containers/Templates/UseTemplateScreen';
@@ -36,13 +37,21 @@ const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 // A swipe on these moves a field, the page or the pen, and must not leave.
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
+const signingLinkScreen = (
+  <Screen
+    name='SigningLink'
+    component={SigningLinkScreen}
+    options={NO_BACK_SWIPE}
+  />
+);
+
 const signedOutScreens = (
   <>
     <Screen name='SignIn' component={SignInScreen} />
     <Screen name='SignUp' component={SignUpScreen} />
     <Screen name='MagicLink' component={MagicLinkScreen} />
     <Screen name='ResetPassword' component={ResetPasswordScreen} />
-    <Screen name='Signing' component={SigningScreen} options={NO_BACK_SWIPE} />
+    {signingLinkScreen}
   </>
 );
 
@@ -68,6 +77,7 @@ const accountScreens = (
       options={NO_BACK_SWIPE}
     />
     <Screen name='Signing' component={SigningScreen} options={NO_BACK_SWIPE} />
+    {signingLinkScreen}
     <Screen name='HandOver' component={HandOverScreen} />
 
     <Screen name='Profile' component={ProfileScreen} />

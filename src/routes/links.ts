@@ -14,7 +14,7 @@ export function destinationOf(url: string): Destination | null {
   }
   switch (value && path) {
     case 'sign':
-      return { name: 'Signing', params: { token: value } };
+      return { name: 'SigningLink', params: { token: value } };
     case 'open/documents':
       return { name: 'DocumentDetail', params: { documentId: value } };
     case 'open/confirm-email':

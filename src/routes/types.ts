@@ -32,8 +32,8 @@ export type StackParams = {
 
   DocumentDetail: { documentId: string };
   DocumentReader: { documentId: string };
-  /** From the signer's own account, or from a mailed link. */
-  Signing: { documentId: string; recipientId: string } | { token: string };
+  Signing: { documentId: string; recipientId: string };
+  SigningLink: { token: string };
   HandOver: { documentId: string; recipientId: string };
   /** The only screen there is while a guest holds the phone. */
   Hosting: undefined;

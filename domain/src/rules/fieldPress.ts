@@ -1,4 +1,6 @@
 import type { Field } from '../schemas/documents';
+import type { PageSize } from '../schemas/files';
+import { FIELD_TEXT } from './fieldText';
 import type { Walkthrough, WalkthroughAction } from './walkthrough';
 import { isFilled, signatureKindOf } from './walkthroughSelectors';
 
@@ -20,4 +22,14 @@ export function actionForPress(
     return { type: 'visit', fieldId };
   }
   return walk.entries.adopted[kind] ? { type: 'sign', fieldId } : null;
+}
+
+const TWO_LINES = 2 * FIELD_TEXT.maxSize * FIELD_TEXT.lineHeight;
+
+/** Whether the return key starts a new line in a field, or moves on from it. */
+export function takesSeveralLines(
+  field: Field,
+  page: PageSize | undefined,
+): boolean {
+  return field.type === 'text' && field.h * (page?.height ?? 0) >= TWO_LINES;
 }

@@ -10,7 +10,7 @@ export function SigningScreen({
   return (
     <SigningFlow
       access={route.params}
-      signer={'token' in route.params ? 'link' : 'account'}
+      signer='account'
       onLeave={() => navigation.goBack()}
     />
   );

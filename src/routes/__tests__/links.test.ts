@@ -1,8 +1,12 @@
 import { destinationOf } from '../links';
 
 it.each([
-  ['https://sign.example.com/sign/a-b_c', 'Signing', { token: 'a-b_c' }],
-  ['https://sign.example.com/sign/abc?from=mail', 'Signing', { token: 'abc' }],
+  ['https://sign.example.com/sign/a-b_c', 'SigningLink', { token: 'a-b_c' }],
+  [
+    'https://sign.example.com/sign/abc?from=mail',
+    'SigningLink',
+    { token: 'abc' },
+  ],
   ['paraph://open/sign-in/abc', 'MagicLink', { token: 'abc' }],
   ['paraph://open/reset-password/abc/', 'ResetPassword', { token: 'abc' }],
   ['paraph://open/confirm-email/abc', 'ConfirmEmail', { token: 'abc' }],

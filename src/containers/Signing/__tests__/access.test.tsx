@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillIn, tap } from '../../../../e2e/app/support/actions';
 import { useServer } from '../../../../e2e/app/support/server';
@@ -46,12 +46,73 @@ it('lets a reviewer approve', async () => {
 
   await tap('Agree and continue');
   await tap('Approve');
+  await tap('Approve document');
 
   await screen.findByText('You have approved');
   expect((await request.stored()).recipients[0].state).toBe('reviewed');
 });
 
+it('says what has become of a Decline whose reply was lost', async () => {
+  const phone = await openFromLink(server, await sendToTenant(server));
+  await tap('More options');
+  await tap('Decline');
+  await fillIn('Reason', 'The rent is wrong');
+  phone.network.loseReplies();
+  await tap('Decline document');
+  await screen.findAllByText(/cannot reach its server/);
+
+  await act(phone.network.restore);
+
+  expect(await screen.findByText('Document declined')).toBeOnTheScreen();
+});
+
+describe('a completed document that has a code', () => {
+  async function reopenSigned() {
+    const request = await sendToTenant(server, WITH_ACCESS_CODE);
+    const phone = await openFromDashboard(server, request);
+    await giveAccessCode('blue-door');
+    await agreeSignAndFinish();
+    await server.idle();
+    await tap('Done');
+    await tap('Lease');
+    await tap('Read document');
+    await giveAccessCode('blue-door');
+    return phone;
+  }
+
+  it('can be read once the code is given again', async () => {
+    await reopenSigned();
+
+    await tap('Read document');
+
+    expect(await screen.findByTestId('page-1')).toBeOnTheScreen();
+  });
+
+  it('gives its audit trail once the code is given again', async () => {
+    const { exported } = await reopenSigned();
+
+    await tap('Download audit trail');
+
+    await waitFor(() =>
+      expect(exported).toMatchObject([{ name: 'Lease (audit trail).pdf' }]),
+    );
+  });
+});
+
 describe('a code', () => {
+  it('is taken however long the signer looked for it', async () => {
+    await openFromDashboard(
+      server,
+      await sendToTenant(server, WITH_ACCESS_CODE),
+    );
+    await screen.findByLabelText('Access code');
+    await server.advanceClock({ hours: 1 });
+
+    await giveAccessCode('blue-door');
+
+    expect(await consentButton()).toBeOnTheScreen();
+  });
+
   it('says when an access code is wrong', async () => {
     await openFromDashboard(
       server,
@@ -103,6 +164,18 @@ describe('a request that has ended', () => {
     await tap('Finish');
 
     expect(await screen.findByText('Document revoked')).toBeOnTheScreen();
+  });
+
+  it('tells an account holder of a revoke as it happens', async () => {
+    const request = await sendToTenant(server);
+    await openFromDashboard(server, request);
+    await tap('Agree and continue');
+
+    await revoke(request);
+
+    expect(
+      await screen.findByText(/has withdrawn this request/),
+    ).toBeOnTheScreen();
   });
 
   it('says that its link was revoked', async () => {

@@ -38,6 +38,14 @@ it("returns to the host's document after the guest has signed", async () => {
   expect(await screen.findByText('Signed by Example Tenant')).toBeOnTheScreen();
 });
 
+it('records the hosting once in the audit trail', async () => {
+  const { stored } = await handOver();
+
+  const { events } = await stored();
+
+  expect(events.filter(({ action }) => action === 'hosted')).toHaveLength(1);
+});
+
 it("offers the guest none of the host's saved signatures", async () => {
   await handOver();
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   choose,
@@ -43,6 +43,14 @@ describe('before consent', () => {
       await screen.findByText('Agree to sign electronically first.'),
     ).toBeOnTheScreen();
     expect(screen.queryByLabelText('Drawing area')).toBeNull();
+  });
+
+  it("shows the sender's message", async () => {
+    const message = 'Please sign by Friday.';
+
+    await openFromDashboard(server, await sendToTenant(server, { message }));
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   it('lets the signer download the document', async () => {
@@ -158,6 +166,23 @@ describe('the way through the fields', () => {
     ]);
   });
 
+  it('takes several lines in a tall text field', async () => {
+    await startSigning([{ type: 'text', label: 'Address', h: 0.1 }]);
+
+    await tap('Next');
+
+    expect(screen.getByLabelText('Address')).toHaveProp('multiline', true);
+  });
+
+  it('says what the last empty field lacks', async () => {
+    await startSigning([{ type: 'text', label: 'Employer' }]);
+    await drawSignature();
+
+    await tap('Next');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Employer/);
+  });
+
   it('leads to an optional field on request', async () => {
     await startSigning([{ type: 'text', label: 'Note', required: false }]);
 
@@ -192,6 +217,19 @@ describe('Finish', () => {
     await finish();
 
     expect(await values()).toMatchObject([{ kind: 'drawn' }]);
+  });
+
+  it('shows the outcome though its reply was lost', async () => {
+    const { phone } = await startSigning();
+    await drawSignature();
+    const button = await screen.findByRole('button', { name: 'Finish' });
+    phone.network.loseReplies();
+    await fireEvent.press(button);
+    await screen.findAllByText(/cannot reach its server/);
+
+    await act(phone.network.restore);
+
+    expect(await screen.findByText('You have signed')).toBeOnTheScreen();
   });
 
   it('goes through after the session has lapsed', async () => {

@@ -8,6 +8,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTask } from '../../../hooks/useTask';
+import { api } from '../../../reducers/api';
+import { useAppDispatch } from '../../../reducers/hooks';
 import { useDisclosureQuery } from '../../../reducers/signingApi';
 import type { Act } from '../hooks/useSigningSession';
 import { DisclosureSheet } from './DisclosureSheet';
@@ -22,13 +24,18 @@ export function ConsentFooter({
   onConsented,
 }: ConsentFooterProps): ReactNode {
   const { t } = useTranslation('signing');
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const disclosure = useDisclosureQuery();
   const [isReading, setReading] = useState(false);
   const agree = useTask(async () => {
     const { version } =
       disclosure.data ?? (await disclosure.refetch().unwrap());
-    await act('consent', { version });
+    await act('consent', { version }).catch((error: unknown) => {
+      // The refusal may be that there is a newer disclosure to read.
+      dispatch(api.util.invalidateTags(['Server']));
+      throw error;
+    });
     onConsented();
   });
 

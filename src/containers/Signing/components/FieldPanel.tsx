@@ -1,6 +1,8 @@
 import { MAX_FIELD_TEXT_LENGTH } from '@paraph/domain/limits';
+import { takesSeveralLines } from '@paraph/domain/rules/fieldPress';
 import { isFilled, valueOf } from '@paraph/domain/rules/walkthroughSelectors';
 import type { Field } from '@paraph/domain/schemas/documents';
+import type { PageSize } from '@paraph/domain/schemas/files';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +17,7 @@ import type { WalkControls } from '../hooks/useWalk';
 
 interface FieldPanelProps {
   field: Field;
+  page: PageSize | undefined;
   controls: WalkControls;
   /** The keyboard's return key was pressed. */
   onDone: () => void;
@@ -23,6 +26,7 @@ interface FieldPanelProps {
 /** Fills in a field at a size for thumbs, however small it is on the page. */
 export function FieldPanel({
   field,
+  page,
   controls,
   onDone,
 }: FieldPanelProps): ReactNode {
@@ -31,6 +35,7 @@ export function FieldPanel({
   const label = fieldName(field);
   const value = valueOf(walk, field);
   const text = typeof value === 'string' ? value : '';
+  const multiline = takesSeveralLines(field, page);
 
   switch (field.type) {
     case 'signature':
@@ -65,7 +70,8 @@ export function FieldPanel({
         <Input
           label={label}
           autoFocus
-          returnKeyType='next'
+          multiline={multiline}
+          returnKeyType={multiline ? 'default' : 'next'}
           maxLength={MAX_FIELD_TEXT_LENGTH}
           value={text}
           onChangeText={typed => answer(field, typed)}

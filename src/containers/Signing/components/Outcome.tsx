@@ -1,7 +1,7 @@
 import { hasFinished } from '@paraph/domain/rules/signingOrder';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { Recipient } from '@paraph/domain/schemas/recipients';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useExportPdf } from '../../../hooks/useExportPdf';
 import type { Visit } from '../types';
+import { OutcomeOptions } from './OutcomeOptions';
+import { SignedPages } from './SignedPages';
 
 interface OutcomeProps {
   visit: Visit;
@@ -27,7 +29,11 @@ export function Outcome({
   recipient,
 }: OutcomeProps): ReactNode {
   const { t } = useTranslation(['signing', 'common']);
-  const { exportPdf, busy } = useExportPdf(document, visit.session.accessToken);
+  const bearer = visit.session.accessToken;
+  const { exportPdf, busy } = useExportPdf(document, bearer);
+  const [isReading, setReading] = useState(false);
+  // A guest's copy goes by mail: saving or sharing shows the host's own things.
+  const isGuest = visit.signer === 'guest';
   const isCompleted = document.status === 'completed';
   const othersLeft = document.recipients.filter(
     one => !hasFinished(one),
@@ -38,6 +44,15 @@ export function Outcome({
       ? t('outcome.waiting', { count: othersLeft, email })
       : t(isCompleted ? 'outcome.sealed' : 'outcome.finalising', { email });
 
+  if (isReading) {
+    return (
+      <SignedPages
+        document={document}
+        bearer={bearer}
+        onBack={() => setReading(false)}
+      />
+    );
+  }
   return (
     <Screen>
       <Header title={document.title} leading='close' onBack={visit.onLeave} />
@@ -52,10 +67,16 @@ export function Outcome({
           )}
           body={whatNext}
         />
+        {!isGuest && (
+          <OutcomeOptions
+            document={document}
+            bearer={bearer}
+            onRead={() => setReading(true)}
+          />
+        )}
       </ScrollBody>
       <ActionFooter>
-        {/* A guest's copy goes by mail: the share sheet shows the host's contacts. */}
-        {isCompleted && visit.signer !== 'guest' && (
+        {isCompleted && !isGuest && (
           <View className='flex-row gap-3'>
             <Button
               className='grow'

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
-import { FormError } from '../../../components/FormError';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useDevice } from '../../../core/device/DeviceContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useTask } from '../../../hooks/useTask';
 import type { Act } from '../hooks/useSigningSession';
 
 interface ReviewerFooterProps {
@@ -22,13 +21,11 @@ export function ReviewerFooter({
   const { t } = useTranslation('signing');
   const { config } = useDevice();
   const isOnline = useIsOnline();
-  const approve = useTask(() =>
-    act('sign', { timeZone: config.timeZone(), values: [] }),
-  );
+  // Approve appears where Agree was, so one tap too many must not be final.
+  const [isConfirming, setConfirming] = useState(false);
 
   return (
     <ActionFooter note={t('review.note')}>
-      <FormError message={approve.failure} />
       <View className='flex-row gap-3'>
         <Button
           className='flex-1'
@@ -41,10 +38,19 @@ export function ReviewerFooter({
           className='flex-1'
           label={t('review.approve')}
           disabled={!isOnline}
-          busy={approve.isRunning}
-          onPress={approve.run}
+          onPress={() => setConfirming(true)}
         />
       </View>
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('review.confirmTitle')}
+        body={t('review.confirmBody')}
+        confirmLabel={t('review.confirm')}
+        onConfirm={() =>
+          act('sign', { timeZone: config.timeZone(), values: [] })
+        }
+        onClose={() => setConfirming(false)}
+      />
     </ActionFooter>
   );
 }

@@ -22,6 +22,7 @@ import { DeclineSheet } from './DeclineSheet';
 import { DeskHeader } from './DeskHeader';
 import { OwnFields } from './OwnFields';
 import { ReviewerFooter } from './ReviewerFooter';
+import { SenderMessage } from './SenderMessage';
 import { WalkFooter } from './WalkFooter';
 
 interface SigningDeskProps {
@@ -76,6 +77,9 @@ export function SigningDesk({
         onDecline={() => setDeclining(true)}
       />
       <OfflineBanner note={t('offline')} />
+      {!!document.message && !controls.walk.currentFieldId && (
+        <SenderMessage document={document} />
+      )}
       <PageReader
         viewer={viewer}
         source={{
@@ -103,7 +107,7 @@ export function SigningDesk({
         <ReviewerFooter act={act} onDecline={() => setDeclining(true)} />
       )}
       {hasConsented && !isReviewer && (
-        <WalkFooter act={act} controls={controls} />
+        <WalkFooter act={act} controls={controls} pages={document.pages} />
       )}
 
       <AdoptSheet

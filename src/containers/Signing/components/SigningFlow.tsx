@@ -1,5 +1,6 @@
 import type { Entries } from '@paraph/domain/rules/walkthrough';
 import { type ReactNode, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import type { SigningAccess } from '../../../reducers/signingThunks';
 import { useSigningSession } from '../hooks/useSigningSession';
@@ -39,18 +40,28 @@ export function SigningFlow({
         />
       );
     case 'open':
+      // A guest has no other screen, so even a crash must leave a way out.
       return (
-        <OpenDocument
-          visit={{
-            session: stage.session,
-            signer,
-            entries,
-            onEntries: setEntries,
-            act,
-            onLeave,
-          }}
-          onEnded={enter}
-        />
+        <ErrorBoundary
+          fallbackRender={({ error, resetErrorBoundary }) => (
+            <Unopened
+              error={error}
+              onRetry={resetErrorBoundary}
+              onLeave={onLeave}
+            />
+          )}>
+          <OpenDocument
+            visit={{
+              session: stage.session,
+              signer,
+              entries,
+              onEntries: setEntries,
+              act,
+              onLeave,
+            }}
+            onEnded={enter}
+          />
+        </ErrorBoundary>
       );
   }
 }

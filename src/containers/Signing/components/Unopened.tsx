@@ -23,12 +23,12 @@ function Failure({ error, onRetry, onLeave }: UnopenedProps): ReactNode {
   const { code, message } = toApiError(error);
   const deadLink = deadLinkCodeSchema.safeParse(code).data;
 
-  return deadLink ? (
+  return deadLink || code === 'wrong_status' ? (
     <EmptyState
       icon='file-cancel-outline'
       tone='danger'
       title={message}
-      body={t(`dead.${deadLink}`)}
+      body={t(`dead.${deadLink ?? 'wrong_status'}`)}
       action={{ label: t('common:done'), onPress: onLeave }}
     />
   ) : (

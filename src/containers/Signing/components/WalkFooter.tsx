@@ -1,3 +1,4 @@
+import { valueProblem } from '@paraph/domain/rules/fieldValues';
 import {
   currentField,
   emptyOptionalFields,
@@ -8,7 +9,9 @@ import {
   progressOf,
   signatureKindOf,
 } from '@paraph/domain/rules/walkthroughSelectors';
-import type { ReactNode } from 'react';
+import type { Field } from '@paraph/domain/schemas/documents';
+import type { PageSize } from '@paraph/domain/schemas/files';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,19 +31,34 @@ import { FieldPanel } from './FieldPanel';
 interface WalkFooterProps {
   act: Act;
   controls: WalkControls;
+  pages: PageSize[];
 }
 
 /** The current field's control, the progress, and Next or Finish. */
-export function WalkFooter({ act, controls }: WalkFooterProps): ReactNode {
+export function WalkFooter({
+  act,
+  controls,
+  pages,
+}: WalkFooterProps): ReactNode {
   const { t } = useTranslation('signing');
   const { config } = useDevice();
   const isOnline = useIsOnline();
+  const [stuckOn, setStuckOn] = useState<Field | null>(null);
   const { walk, visit } = controls;
   const field = currentField(walk);
   const next = nextRequiredField(walk);
   const optional = nextOptionalField(walk);
   const awaitsSignature =
     field && signatureKindOf(field) && !isFilled(walk, field);
+  const reminder = next && next === stuckOn ? valueProblem(next, null) : null;
+
+  /** The last empty field leads only to itself, and then says what it lacks. */
+  function moveOn(): void {
+    if (next) {
+      setStuckOn(next === field ? next : null);
+      visit(next);
+    }
+  }
 
   const finish = useTask(async () => {
     try {
@@ -59,15 +77,16 @@ export function WalkFooter({ act, controls }: WalkFooterProps): ReactNode {
           key={field.id}
           field={field}
           controls={controls}
-          onDone={() => next && visit(next)}
+          page={pages[field.page - 1]}
+          onDone={moveOn}
         />
       )}
-      <FormError message={finish.failure} />
+      <FormError message={reminder ?? finish.failure} />
       <View className='flex-row flex-wrap items-center gap-x-4'>
-        <Text weight='bold' aria-live='polite'>
+        <Text weight='bold' accessibilityLiveRegion='polite'>
           {t('progress', { ...progressOf(walk) })}
         </Text>
-        {optional && (
+        {optional && optional !== field && (
           <Touchable onPress={() => visit(optional)} className='justify-center'>
             <Text size={14} colour='muted' className='underline'>
               {t('optionalLeft', { count: emptyOptionalFields(walk).length })}
@@ -79,7 +98,7 @@ export function WalkFooter({ act, controls }: WalkFooterProps): ReactNode {
             className='grow'
             variant={awaitsSignature ? 'secondary' : 'primary'}
             label={t('next')}
-            onPress={() => visit(next)}
+            onPress={moveOn}
           />
         ) : (
           <Button

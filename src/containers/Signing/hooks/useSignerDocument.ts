@@ -22,7 +22,7 @@ export function useSignerDocument(
 ): SignerDocument {
   const [isFinalising, setFinalising] = useState(false);
   const { data, error, refetch } = useDocumentToSignQuery(
-    { documentId, accessToken },
+    { documentId, bearer: accessToken },
     { pollingInterval: isFinalising ? POLL_WHILE_FINALISING_MS : POLL_MS },
   );
   if (data && data.finalising !== isFinalising) {

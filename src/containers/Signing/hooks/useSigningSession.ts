@@ -8,10 +8,10 @@ import { type ApiError, toApiError } from '../../../core/http/apiError';
 import { useAppDispatch } from '../../../reducers/hooks';
 import {
   actAsSigner,
-  presentAccess,
   type SignerAction,
   type SigningAccess,
 } from '../../../reducers/signingThunks';
+import { useOpeningSteps } from './useOpeningSteps';
 
 type Stage =
   | { name: 'loading' }
@@ -33,21 +33,18 @@ export interface SigningControls {
 /** Takes a recipient from their invitation, through their code, to a session. */
 export function useSigningSession(access: SigningAccess): SigningControls {
   const dispatch = useAppDispatch();
+  const takeStep = useOpeningSteps(access);
   const [stage, setStage] = useState<Stage>({ name: 'loading' });
 
   async function open(code?: string): Promise<SigningSession> {
-    const session = await dispatch(
-      presentAccess<SigningSession>(access, 'open', code),
-    );
+    const session = await takeStep<SigningSession>('open', code);
     setStage({ name: 'open', session });
     return session;
   }
 
   async function enter(): Promise<SigningSession | null> {
     try {
-      const invitation = await dispatch(
-        presentAccess<Invitation>(access, 'invitation'),
-      );
+      const invitation = await takeStep<Invitation>('invitation');
       if (invitation.authType === 'none') {
         return await open();
       }
@@ -81,7 +78,7 @@ export function useSigningSession(access: SigningAccess): SigningControls {
     enter,
     open,
     act,
-    sendCode: () => dispatch(presentAccess(access, 'code')),
+    sendCode: () => takeStep('code'),
   };
 }
 

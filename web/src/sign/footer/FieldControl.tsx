@@ -1,6 +1,6 @@
 import { mdiChevronDown, mdiFountainPenTip, mdiTrashCanOutline } from '@mdi/js';
 import { MAX_FIELD_TEXT_LENGTH } from '@paraph/domain/limits';
-import { FIELD_TEXT } from '@paraph/domain/rules/fieldText';
+import { takesSeveralLines } from '@paraph/domain/rules/fieldPress';
 import { isFilled, valueOf } from '@paraph/domain/rules/walkthroughSelectors';
 import type { Field } from '@paraph/domain/schemas/documents';
 import type { PageSize } from '@paraph/domain/schemas/files';
@@ -11,8 +11,6 @@ import { Icon } from '../../components/Icon';
 import '../../components/input.css';
 import { fieldName } from '../fields/fieldWords';
 import type { Signing } from '../useSigning';
-
-const TWO_LINES = 2 * FIELD_TEXT.maxSize * FIELD_TEXT.lineHeight;
 
 interface ControlProps {
   signing: Signing;
@@ -59,8 +57,7 @@ function TextControl({
   page,
   onEnter,
 }: ControlProps): ReactElement {
-  const isTall =
-    field.type === 'text' && field.h * (page?.height ?? 0) >= TWO_LINES;
+  const isTall = takesSeveralLines(field, page);
   const Input = isTall ? 'textarea' : 'input';
 
   return (
