@@ -17,22 +17,24 @@ export interface Preview {
   close: () => Promise<void>;
 }
 
-/**
- * Serves a build, because reordering by drag fails under Vite's dev server.
- * The build has a process of its own, or it would hold up the server in this one.
- */
+/** Serves a build, because reordering by drag fails under Vite's dev server. */
 export async function startPreview(options: PreviewOptions): Promise<Preview> {
+  await buildPreview(options.outDir);
+  return servePreview(options);
+}
+
+/** The build has a process of its own, or it would hold up the server in this one. */
+export async function buildPreview(outDir = DEFAULT_OUT_DIR): Promise<void> {
   await promisify(execFile)(
     process.execPath,
     [
       'node_modules/vite/bin/vite.js',
       'build',
       '--config=dev/preview/vite.config.ts',
-      `--outDir=${options.outDir ?? DEFAULT_OUT_DIR}`,
+      `--outDir=${outDir}`,
     ],
     { cwd: ROOT },
   );
-  return servePreview(options);
 }
 
 export async function servePreview({

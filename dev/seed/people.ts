@@ -22,6 +22,12 @@ export const logins = {
 /** People with no account, who sign by the links in their mails. */
 export const guests = {
   tenant: { name: 'Example Tenant', email: 'tenant@example.com' },
+  flatmate: { name: 'Example Flatmate', email: 'flatmate@example.com' },
   guarantor: { name: 'Example Guarantor', email: 'guarantor@example.com' },
   contractor: { name: 'Example Contractor', email: 'contractor@example.com' },
+  visitor: { name: 'Example Visitor', email: 'visitor@example.com' },
+  longNamed: {
+    name: 'Example Person With a Remarkably Long Family Name',
+    email: 'person.with.a.remarkably.long.address@example.com',
+  },
 };
