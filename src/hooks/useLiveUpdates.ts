@@ -22,6 +22,7 @@ function listen(): AppThunk<() => void> {
       onNotification,
       onDocumentUpdated: ({ documentId }) =>
         dispatch(refreshDocument(documentId)),
+      onTeamUpdated: () => dispatch(refreshEverything()),
       onGap: () => dispatch(refreshEverything()),
     });
 

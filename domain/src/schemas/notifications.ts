@@ -13,4 +13,6 @@ export type AppNotification = z.infer<typeof notificationSchema>;
 export interface LiveEvents {
   'document:updated': (event: { documentId: string }) => void;
   'notification:new': (notification: AppNotification) => void;
+  /** The user's team, their place in it, or their invitations have changed. */
+  'team:updated': (event: object) => void;
 }

@@ -12,6 +12,7 @@ import { accountCallerOf, type CallerUser } from '../platform/auth/caller';
 import { inTransaction } from '../platform/database/database';
 import type { App } from '../platform/http/App';
 import type { Services } from '../platform/services';
+import { announceTeamChange } from './announceTeamChange';
 import { createTeam } from './createTeam';
 import { acceptInvite, dropInvite, inviteToTeam } from './invites';
 import { changeRole, leaveTeam, removeMember } from './membership';
@@ -30,8 +31,11 @@ export function teamRoutes(app: App, services: Services): void {
     change: (user: CallerUser) => Promise<void>,
   ): Promise<TeamOverview> {
     const { user } = accountCallerOf(request);
+    const before = await readTeamOverview(services, user.id);
     await change(user);
-    return readTeamOverview(services, user.id);
+    const after = await readTeamOverview(services, user.id);
+    await announceTeamChange(services, [before, after]);
+    return after;
   }
 
   app.get(

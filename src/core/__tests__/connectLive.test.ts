@@ -26,6 +26,7 @@ async function prepareListener() {
   const handlers = {
     onDocumentUpdated: jest.fn(),
     onNotification: jest.fn(),
+    onTeamUpdated: jest.fn(),
     onGap: jest.fn(),
   };
   const connect = () => {

@@ -8,6 +8,7 @@ export const POLL_INTERVAL_MS = 60_000;
 export interface LiveHandlers {
   onDocumentUpdated: LiveEvents['document:updated'];
   onNotification: LiveEvents['notification:new'];
+  onTeamUpdated: LiveEvents['team:updated'];
   /** Events may have been missed, so what is on screen should be fetched. */
   onGap: () => void;
 }
@@ -16,7 +17,7 @@ export interface LiveHandlers {
 export function connectLive(
   apiUrl: string,
   tokens: Tokens,
-  { onDocumentUpdated, onNotification, onGap }: LiveHandlers,
+  { onDocumentUpdated, onNotification, onTeamUpdated, onGap }: LiveHandlers,
 ): () => void {
   let token = '';
   let tokenRefused = false;
@@ -53,6 +54,7 @@ export function connectLive(
   socket.on('disconnect', onDown);
   socket.on('document:updated', onDocumentUpdated);
   socket.on('notification:new', onNotification);
+  socket.on('team:updated', onTeamUpdated);
 
   const poll = setInterval(() => {
     if (!socket.connected) {
