@@ -14,7 +14,7 @@ import { contractFile, recipient } from '../app/support/documents';
 import { launchApp } from '../app/support/launchApp';
 import { useServer } from '../app/support/server';
 
-const server = useServer({ office: true });
+const server = useServer();
 
 const lacksOffice =
   spawnSync('soffice', ['--version']).error && !process.env.CI;

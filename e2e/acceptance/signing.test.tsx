@@ -122,7 +122,7 @@ it("Decline: a reviewer's reason reaches the owner's notifications and history",
   await screen.findByText('Document declined');
 
   await launchApp(server, { account: request.sender });
-  await tap(/^Notifications/, 'tab');
+  await tap(/^Notifications/);
   await tap(/declined/);
   expect(
     await screen.findByText('Declined by Example Tenant'),

@@ -55,7 +55,7 @@ test('Pinned filter: the chip on Home opens the same results', async () => {
   await createDraft(server, owner, { title: 'Lease, unsent' });
   await launchApp(server, { account: owner });
 
-  await tap('Documents', 'tab');
+  await tap('Documents');
   await tap('Filter');
   await tap('Waiting for others');
   await tap('Last 7 days');
@@ -64,11 +64,11 @@ test('Pinned filter: the chip on Home opens the same results', async () => {
   await tap('Pin filter');
   await tap('Pin to Home');
   await screen.findByText('Pinned to Home');
-  await tap('Home', 'tab');
+  await tap('Home');
   await tap('Drafts: 1');
   await expectRows(/^Lease/, ['Lease, unsent']);
 
-  await tap('Home', 'tab');
+  await tap('Home');
   await tap('Waiting for others, last 7 days');
 
   await expectRows(/^Lease/, ['Lease, new']);

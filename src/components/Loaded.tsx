@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { toApiError } from '../core/http/apiError';
+import { isWithdrawal } from '../core/http/apiError';
 import { ErrorState } from './ErrorState';
 import { ScrollBody } from './ScrollBody';
 import { ListSkeleton } from './Skeleton';
-
-const NO_LONGER_YOURS = [403, 404, 410];
 
 export interface Query<Data> {
   currentData?: Data;
@@ -29,10 +27,7 @@ export function Loaded<Data>({
   skeleton = <ListSkeleton />,
   children,
 }: LoadedProps<Data>): ReactNode {
-  const { status } = toApiError(error);
-  const isWithdrawn = status !== null && NO_LONGER_YOURS.includes(status);
-
-  if (currentData !== undefined && !isWithdrawn) {
+  if (currentData !== undefined && !isWithdrawal(error)) {
     return children(currentData);
   }
   return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Option } from './option';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role='tab'
+            role={TAB_ROLE}
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}

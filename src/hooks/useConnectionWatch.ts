@@ -1,13 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useStore } from 'react-redux';
 
 import { refreshEverything } from '../reducers/api';
 import { connectionChanged, selectIsOnline } from '../reducers/connectionSlice';
 import { useAppDispatch } from '../reducers/hooks';
-import type { AppThunk, RootState } from '../reducers/types';
+import type { AppThunk } from '../reducers/types';
+import { useAppStore } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
+import { useOnForeground } from './useOnForeground';
 
 const PROBE_INTERVAL_MS = 5000;
 
@@ -15,17 +15,14 @@ const PROBE_INTERVAL_MS = 5000;
 // matters here is whether our own server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Any call tells the store whether the server answered, so ask for little. */
 function probeServer(): AppThunk {
-  return (_dispatch, _getState, { http }) => {
-    http.request({ url: '/health', bearer: null }).catch(() => undefined);
-  };
+  return (_dispatch, _getState, { http }) => http.probe();
 }
 
 /** Notices going offline and coming back, and refreshes what is on screen. */
 export function useConnectionWatch(): void {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const isOnline = useIsOnline();
 
   useEffect(
@@ -51,12 +48,5 @@ export function useConnectionWatch(): void {
     };
   }, [dispatch, isOnline]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        dispatch(refreshEverything());
-      }
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useOnForeground(() => dispatch(refreshEverything()));
 }

@@ -22,9 +22,11 @@ interface DocumentPages {
 /** What the server lists for a filter, as far as it has been paged. */
 export function useDocumentPages(filter: DocumentFilter): DocumentPages {
   const { config } = useDevice();
+  const hasDates = filter.from ?? filter.to ?? filter.lastDays;
   const pages = useDocumentsInfiniteQuery({
     ...filter,
-    timeZone: config.timeZone(),
+    // Only dates need it, and a saved list must still be found after a flight.
+    timeZone: hasDates ? config.timeZone() : undefined,
   });
   const { currentData } = pages;
   const rows = useMemo(

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { showToast } from '../components/toast';
@@ -12,6 +12,7 @@ import { useAppSelector } from '../reducers/hooks';
 import { selectGuest } from '../reducers/sessionSlice';
 import { useAppStore } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
+import { useOnForeground } from './useOnForeground';
 import { useUser } from './useUser';
 
 /** The queue works behind any screen, so its news comes as toasts. */
@@ -46,21 +47,19 @@ export function useDraftSync(): void {
   const store = useAppStore();
   const userId = useUser().id;
   const isOnline = useIsOnline();
+  const { showBoundary } = useErrorBoundary();
   useSyncNews();
 
   useEffect(() => {
     const session = new AbortController();
-    const onFailure = (): void =>
-      showToast(i18n.t('drafts:storageFailed'), 'danger');
-
     keepDraftsStored(store, {
       userId,
       signal: session.signal,
-      onWriteFailed: onFailure,
-    }).catch(onFailure);
+      onWriteFailed: () => showToast(i18n.t('drafts:storageFailed'), 'danger'),
+    }).catch(showBoundary);
     runDraftQueue(store, session.signal);
     return () => session.abort();
-  }, [store, userId]);
+  }, [showBoundary, store, userId]);
 
   useEffect(() => {
     if (isOnline) {
@@ -68,12 +67,5 @@ export function useDraftSync(): void {
     }
   }, [isOnline, store]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        store.dispatch(resumeSync());
-      }
-    });
-    return () => subscription.remove();
-  }, [store]);
+  useOnForeground(() => store.dispatch(resumeSync()));
 }

@@ -14,12 +14,28 @@ import type {
 } from '@paraph/domain/schemas/accounts';
 
 import type { ApiCall } from '../core/http/httpClient';
-import { api } from './api';
+import { api, asQueryResult, type QueryResult } from './api';
 import { beginSession, rememberUser, signOut } from './sessionThunks';
 import type { AppDispatch, AppThunk } from './types';
 
 function signedOutPost(url: string): (data: unknown) => ApiCall {
   return data => ({ url, method: 'POST', data, bearer: null });
+}
+
+/** Ends once the phone has kept the session, so a failure to keep it shows too. */
+function signIn(call: ApiCall): AppThunk<Promise<User>> {
+  return async (dispatch, _getState, { http }) => {
+    const session = await http.request<Session>(call);
+    await dispatch(beginSession(session));
+    return session.user;
+  };
+}
+
+function signInAt(
+  url: string,
+): (data: unknown, store: { dispatch: AppDispatch }) => QueryResult<User> {
+  return (data, { dispatch }) =>
+    asQueryResult(dispatch(signIn(signedOutPost(url)(data))));
 }
 
 interface Lifecycle<Reply> {
@@ -41,27 +57,23 @@ function handReplyTo<Reply>(
 
 const accountApi = api.injectEndpoints({
   endpoints: build => ({
-    signUp: build.mutation<Session, SignUp>({
-      query: signedOutPost('/auth/signup'),
-      onQueryStarted: handReplyTo(beginSession),
+    signUp: build.mutation<User, SignUp>({
+      queryFn: signInAt('/auth/signup'),
     }),
-    logIn: build.mutation<Session, LogIn>({
-      query: signedOutPost('/auth/login'),
-      onQueryStarted: handReplyTo(beginSession),
+    logIn: build.mutation<User, LogIn>({
+      queryFn: signInAt('/auth/login'),
     }),
     requestMagicLink: build.mutation<unknown, EmailRequest>({
       query: signedOutPost('/auth/magic-link'),
     }),
-    redeemMagicLink: build.mutation<Session, MailProof>({
-      query: signedOutPost('/auth/magic-link/redeem'),
-      onQueryStarted: handReplyTo(beginSession),
+    redeemMagicLink: build.mutation<User, MailProof>({
+      queryFn: signInAt('/auth/magic-link/redeem'),
     }),
     requestPasswordReset: build.mutation<unknown, EmailRequest>({
       query: signedOutPost('/auth/forgot-password'),
     }),
-    resetPassword: build.mutation<Session, ResetPassword>({
-      query: signedOutPost('/auth/reset-password'),
-      onQueryStarted: handReplyTo(beginSession),
+    resetPassword: build.mutation<User, ResetPassword>({
+      queryFn: signInAt('/auth/reset-password'),
     }),
     confirmEmail: build.mutation<User, ConfirmEmail>({
       query: data => ({ url: '/auth/verify-email', method: 'POST', data }),
@@ -83,7 +95,8 @@ const accountApi = api.injectEndpoints({
     }),
     changePassword: build.mutation<Session, ChangePassword>({
       query: data => ({ url: '/me/password', method: 'POST', data }),
-      onQueryStarted: handReplyTo(beginSession),
+      // The server keeps this phone's sign-in, so its tokens stay as they are.
+      onQueryStarted: handReplyTo<Session>(({ user }) => rememberUser(user)),
     }),
     deleteAccount: build.mutation<unknown, DeleteAccount>({
       query: data => ({ url: '/me/delete', method: 'POST', data }),

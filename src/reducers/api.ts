@@ -1,30 +1,24 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryFn,
+  createApi,
+  type TagDescription,
+} from '@reduxjs/toolkit/query/react';
 
 import { type ApiError, toApiError } from '../core/http/apiError';
 import type { ApiCall, HttpClient } from '../core/http/httpClient';
 
-interface ReplyMeta {
-  /** Whether the reply may be kept on disk. */
-  saveable: boolean;
-}
+const callServer: BaseQueryFn<ApiCall, unknown, ApiError> = (call, { extra }) =>
+  asQueryResult((extra as { http: HttpClient }).http.request(call));
 
-const callServer: BaseQueryFn<
-  ApiCall,
-  unknown,
-  ApiError,
-  object,
-  ReplyMeta
-> = async (call, { extra }) => {
-  const { http } = extra as { http: HttpClient };
-  // A signing session's queries have its token in their key.
-  const saveable = (call.method ?? 'GET') === 'GET' && !call.bearer;
-  try {
-    return { data: await http.request(call), meta: { saveable } };
-  } catch (error) {
-    return { error: toApiError(error) };
-  }
-};
+export type QueryResult<Data> = Promise<{ data: Data } | { error: ApiError }>;
+
+export function asQueryResult<Data>(work: Promise<Data>): QueryResult<Data> {
+  return work.then(
+    data => ({ data }),
+    (error: unknown) => ({ error: toApiError(error) }),
+  );
+}
 
 const TAGS = [
   'ApiKeys',
@@ -44,6 +38,8 @@ const TAGS = [
 export const api = createApi({
   baseQuery: callServer,
   refetchOnMountOrArgChange: true,
+  // Otherwise one slow request would hold back the refresh of every screen.
+  invalidationBehavior: 'immediately',
   tagTypes: TAGS,
   endpoints: () => ({}),
 });
@@ -53,11 +49,13 @@ export function refreshEverything(): UnknownAction {
   return api.util.invalidateTags([...TAGS]);
 }
 
+export function tagsShowing(
+  documentId: string,
+): TagDescription<'Document' | 'Documents' | 'Dashboard'>[] {
+  return [{ type: 'Document', id: documentId }, 'Documents', 'Dashboard'];
+}
+
 /** Fetches again whatever shows this document. */
 export function refreshDocument(id: string): UnknownAction {
-  return api.util.invalidateTags([
-    { type: 'Document', id },
-    'Documents',
-    'Dashboard',
-  ]);
+  return api.util.invalidateTags(tagsShowing(id));
 }

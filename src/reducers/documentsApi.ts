@@ -6,14 +6,13 @@ import type {
   Reassign,
 } from '@paraph/domain/schemas/documents';
 import type { DocumentFilter } from '@paraph/domain/schemas/lists';
-import type { TagDescription } from '@reduxjs/toolkit/query';
 
 import type { ApiCall } from '../core/http/httpClient';
-import { api } from './api';
+import { api, tagsShowing } from './api';
 import { BY_CURSOR, type Cursor } from './paging';
 
 interface ListRequest extends DocumentFilter {
-  timeZone: string;
+  timeZone?: string;
 }
 
 interface OnDocument {
@@ -33,8 +32,8 @@ function whatShowsIt(
   _reply: unknown,
   _error: unknown,
   { documentId }: OnDocument,
-): TagDescription<'Document' | 'Documents' | 'Dashboard'>[] {
-  return [{ type: 'Document', id: documentId }, 'Documents', 'Dashboard'];
+): ReturnType<typeof tagsShowing> {
+  return tagsShowing(documentId);
 }
 
 const documentsApi = api.injectEndpoints({

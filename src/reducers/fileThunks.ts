@@ -11,5 +11,5 @@ export function cacheFile(file: RemoteFile): AppThunk<Promise<string>> {
 /** The path on the phone of a server file that may have changed. */
 export function downloadFile(file: RemoteFile): AppThunk<Promise<string>> {
   return (_dispatch, getState, { fileCache }) =>
-    fileCache.refresh(selectUserId(getState()), file);
+    fileCache.getFresh(selectUserId(getState()), file);
 }

@@ -6,11 +6,13 @@ import {
 } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { toApiError } from '../core/http/apiError';
+import { isWithdrawal } from '../core/http/apiError';
 import { savedReplies } from '../core/storage/savedReplies';
 import { api } from './api';
 import { selectUserId } from './sessionSlice';
 import type { AppDispatch, AppThunk, RootState } from './types';
+
+const MAX_SAVED_PAGES = 8;
 
 const queryMetaSchema = z.object({
   arg: z.object({
@@ -19,9 +21,16 @@ const queryMetaSchema = z.object({
     originalArgs: z.unknown().optional(),
     queryCacheKey: z.string(),
   }),
-  baseQueryMeta: z.object({ saveable: z.boolean() }).optional(),
 });
 type Query = z.infer<typeof queryMetaSchema>['arg'];
+
+// A signing session's token is part of the key, which must stay off the disk.
+const signingArgsSchema = z.object({ bearer: z.string() });
+
+const endlessListSchema = z.object({
+  pages: z.array(z.unknown()),
+  pageParams: z.array(z.unknown()),
+});
 
 /**
  * Keeps each query's last reply on disk, and shows it while the server is
@@ -36,32 +45,50 @@ export const savedRepliesMiddleware: Middleware<
   const userId = selectUserId(store.getState());
   const isRequest =
     isPending(action) || isFulfilled(action) || isRejectedWithValue(action);
-  const meta = isRequest && queryMetaSchema.safeParse(action.meta).data;
-  if (!userId || !meta) {
-    return result;
-  }
+  const query = isRequest && queryMetaSchema.safeParse(action.meta).data?.arg;
 
-  const key = meta.arg.queryCacheKey;
-  const entry = store.getState().api.queries[key];
-  if (isPending(action) && entry?.data === undefined) {
-    void store.dispatch(showSavedReply(userId, meta.arg));
-  } else if (entry?.data && meta.baseQueryMeta?.saveable) {
-    void savedReplies(userId).write(key, entry.data);
-  } else if (toApiError(entry?.error).status === 404) {
-    void savedReplies(userId).remove(key);
+  if (
+    userId &&
+    query &&
+    !signingArgsSchema.safeParse(query.originalArgs).success
+  ) {
+    const step = isPending(action) ? showSavedReply : saveOutcome;
+    // If the disk fails, the screens still get all that the server sends.
+    store.dispatch(step(userId, query)).catch(() => undefined);
   }
   return result;
 };
 
+function saveOutcome(userId: string, query: Query): AppThunk<Promise<void>> {
+  return async (_dispatch, getState) => {
+    const { data, error } = getState().api.queries[query.queryCacheKey] ?? {};
+    if (isWithdrawal(error)) {
+      await savedReplies(userId).remove(query);
+    } else if (data && !error) {
+      await savedReplies(userId).write(query, withFewPages(data));
+    }
+  };
+}
+
+/** Every saved page is fetched again at the next start. */
+function withFewPages(data: unknown): unknown {
+  const list = endlessListSchema.safeParse(data).data;
+  return list
+    ? {
+        pages: list.pages.slice(0, MAX_SAVED_PAGES),
+        pageParams: list.pageParams.slice(0, MAX_SAVED_PAGES),
+      }
+    : data;
+}
+
 function showSavedReply(userId: string, query: Query): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const value = await savedReplies(userId).read(query.queryCacheKey);
-    const state = getState();
-    const stillWanted =
-      selectUserId(state) === userId &&
-      state.api.queries[query.queryCacheKey]?.data === undefined;
+    const isWanted = (): boolean =>
+      selectUserId(getState()) === userId &&
+      getState().api.queries[query.queryCacheKey]?.data === undefined;
+    const value = isWanted() && (await savedReplies(userId).read(query));
 
-    if (value !== null && stillWanted) {
+    if (value && isWanted()) {
       // `api` is typed without the endpoints that features inject into it.
       dispatch(
         api.util.patchQueryData(

@@ -2,7 +2,7 @@ import type { Session, User } from '@paraph/domain/schemas/accounts';
 
 import { accountSecrets } from '../core/storage/accountSecrets';
 import { accountStorage, deviceStorage } from '../core/storage/accountStorage';
-import { repliesWritten } from '../core/storage/savedReplies';
+import { savedReplies } from '../core/storage/savedReplies';
 import { api } from './api';
 import { abandonDrafts } from './drafts/draftStorage';
 import {
@@ -34,7 +34,6 @@ export function beginSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
     await http.tokens.keep(session);
     await deviceStorage().write(USER, session.user);
-    await deviceStorage().remove(GUEST);
     dispatch(signedIn(session.user));
   };
 }
@@ -58,15 +57,32 @@ export function rememberGuest(guest: Guest | null): AppThunk<Promise<void>> {
   };
 }
 
-/** Returns to Sign-in. Unsynced work stays on the phone for this account. */
+/** Returns to Sign-in. Only the account's drafts stay on the phone. */
 export function endSession(how: { lapsed: boolean }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { device, http }) => {
-    const refreshToken = await http.tokens.forget();
+  return async (dispatch, getState, { device, fileCache, http }) => {
+    const userId = selectUserId(getState());
+    if (!userId) {
+      return;
+    }
     dispatch(signedOut(how));
     dispatch(api.util.resetApiState());
-    await deviceStorage().remove(USER);
-    await device.push.dismissAll();
 
+    // One part that fails must not leave the others behind.
+    await Promise.allSettled([
+      dispatch(dropTokens()),
+      deviceStorage()
+        .remove(USER)
+        .then(() => deviceStorage().remove(GUEST)),
+      savedReplies(userId).clear(),
+      fileCache.clear(),
+      device.push.dismissAll(),
+    ]);
+  };
+}
+
+function dropTokens(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { http }) => {
+    const refreshToken = await http.tokens.forget();
     if (refreshToken) {
       // Signing out works offline too: the forgotten token then just expires.
       http
@@ -83,18 +99,17 @@ export function endSession(how: { lapsed: boolean }): AppThunk<Promise<void>> {
 
 /** Ends the session and clears all that the phone holds of the account. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { device, fileCache }) => {
+  return async (dispatch, getState, { device }) => {
     const userId = selectUserId(getState());
     if (!userId) {
       return;
     }
     await dispatch(abandonDrafts());
     await dispatch(endSession({ lapsed: false }));
-    await repliesWritten();
+
     await Promise.all([
       accountStorage(userId).clear(),
       accountSecrets(device.keychain, userId).clear(),
-      fileCache.clear(),
     ]);
   };
 }

@@ -7,7 +7,6 @@ import { api } from './api';
 import { connectionChanged } from './connectionSlice';
 import { rootReducer } from './rootReducer';
 import { savedRepliesMiddleware } from './savedRepliesMiddleware';
-import { selectUser } from './sessionSlice';
 import { endSession } from './sessionThunks';
 import type { AppDispatch, AppServices, RootState } from './types';
 
@@ -16,11 +15,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createAppStore(device: DeviceServices): AppStore {
   const http = createHttpClient(device, {
     onReachable: reachable => store.dispatch(connectionChanged(reachable)),
-    onLapse: () => {
-      if (selectUser(store.getState())) {
-        void store.dispatch(endSession({ lapsed: true }));
-      }
-    },
+    onLapse: () => void store.dispatch(endSession({ lapsed: true })),
   });
   const fileCache = createFileCache(device.files, http);
   const services: AppServices = { device, http, fileCache };

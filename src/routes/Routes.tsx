@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 
 import { SheetProvider } from '../components/SheetProvider';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
@@ -46,8 +47,11 @@ export function Routes(): ReactNode {
   const userId = useAppSelector(selectUserId);
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
+  const { showBoundary } = useErrorBoundary();
 
-  useEffect(() => void dispatch(restoreSession()), [dispatch]);
+  useEffect(() => {
+    dispatch(restoreSession()).catch(showBoundary);
+  }, [dispatch, showBoundary]);
   useConnectionWatch();
   useIncomingLinks(navigation);
   useReturnFromHosting(navigation);

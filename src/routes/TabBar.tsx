@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
+import { TAB_ROLE } from '../components/tabRole';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useDashboardQuery } from '../reducers/dashboardApi';
@@ -40,7 +41,7 @@ function TabButton({
 
   return (
     <Touchable
-      role='tab'
+      role={TAB_ROLE}
       aria-label={unread > 0 ? t('unreadTab', { count: unread }) : label}
       aria-selected={isActive}
       // Five labels leave no room to grow, so iOS shows them large on a hold.

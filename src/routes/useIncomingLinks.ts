@@ -3,13 +3,12 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 
 import { showToast } from '../components/toast';
 import { useDevice } from '../core/device/DeviceContext';
+import { useAppStore } from '../hooks/useAppStore';
 import { i18n } from '../i18n';
 import { selectUserId } from '../reducers/sessionSlice';
-import type { RootState } from '../reducers/types';
 import { type Destination, destinationOf, startsASession } from './links';
 
 /**
@@ -20,7 +19,7 @@ export function useIncomingLinks(
   navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
 ): void {
   const { incoming } = useDevice();
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   useEffect(() => {
     let waiting: Destination | null = null;

@@ -1,15 +1,14 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 
+import { useAppStore } from '../hooks/useAppStore';
 import { selectGuest } from '../reducers/sessionSlice';
-import type { RootState } from '../reducers/types';
 
 /** Once the host has unlocked, shows them the document that the guest had. */
 export function useReturnFromHosting(
   navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
 ): void {
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   useEffect(() => {
     let hostedId: string | undefined;

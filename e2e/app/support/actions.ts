@@ -43,3 +43,9 @@ export async function drawStroke() {
     ]),
   );
 }
+
+export async function signInAs({ email, password }) {
+  await fillIn('Email', email);
+  await fillIn('Password', password);
+  await tap('Sign in');
+}

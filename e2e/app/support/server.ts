@@ -22,7 +22,7 @@ export async function callJson(url, { method = 'GET', token, body } = {}) {
 }
 
 /** Runs the real server, on a database of its own, for this test file. */
-export function useServer() {
+export function useServer({ sms = true } = {}) {
   let child;
   let controlUrl;
 
@@ -43,7 +43,8 @@ export function useServer() {
   };
 
   beforeAll(async () => {
-    child = spawn(process.execPath, ['--import', 'tsx', ENTRY], {
+    const options = JSON.stringify({ sms });
+    child = spawn(process.execPath, ['--import', 'tsx', ENTRY, options], {
       stdio: ['pipe', 'pipe', 'inherit'],
     });
     const lines = createInterface(child.stdout);

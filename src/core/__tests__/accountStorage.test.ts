@@ -4,6 +4,7 @@ import {
 } from '@react-native-async-storage/async-storage/jest';
 
 import { accountStorage } from '../storage/accountStorage';
+import { savedReplies } from '../storage/savedReplies';
 
 const FIVE_MEGABYTES = Array.from({ length: 5000 }, () => '🏠'.repeat(250));
 
@@ -58,4 +59,28 @@ it('opens a value in format 1', async () => {
   });
 
   expect(await accountStorage('owner').read('draft:1')).toEqual([1, 2]);
+});
+
+describe('after many searches, the saved replies', () => {
+  const query = (endpointName, args) => ({
+    endpointName,
+    queryCacheKey: `${endpointName}(${args})`,
+  });
+
+  beforeEach(async () => {
+    await savedReplies('owner').write(query('templates'), ['Lease']);
+    for (let search = 0; search < 400; search++) {
+      await savedReplies('owner').write(query('documents', search), []);
+    }
+  });
+
+  it('have lost the first search', async () => {
+    expect(await savedReplies('owner').read(query('documents', 0))).toBeNull();
+  });
+
+  it('still hold the templates', async () => {
+    expect(await savedReplies('owner').read(query('templates'))).toEqual([
+      'Lease',
+    ]);
+  });
 });

@@ -58,3 +58,25 @@ it('never evicts a picked file', async () => {
 
   expect(await files.exists(picked.path)).toBe(true);
 });
+
+it('makes room before each whole document', async () => {
+  const { cache, files } = cacheOfOneBytePages(1);
+
+  for (const id of ['lease', 'deed', 'will', 'offer']) {
+    await cache.get('owner', { url: `/documents/${id}/file` });
+  }
+
+  expect(await files.list('cache')).toHaveLength(2);
+});
+
+it('keeps no file that was on its way when the cache was cleared', async () => {
+  const { cache, files, download } = cacheOfOneBytePages();
+  download.mockImplementation(async ({ path }) => {
+    await cache.clear();
+    files.write(path, new Blob(['x']));
+  });
+
+  await cache.get('owner', page(1));
+
+  expect(await files.list('cache')).toEqual([]);
+});

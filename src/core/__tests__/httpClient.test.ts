@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createAccount } from '../../../e2e/app/support/accounts';
 import { createPhone } from '../../../e2e/app/support/phone';
 import { useServer } from '../../../e2e/app/support/server';
@@ -7,6 +9,7 @@ import { createHttpClient } from '../http/httpClient';
 const server = useServer();
 
 const ME = { url: '/me' };
+const UPLOAD = { url: '/files', files: [] };
 
 async function signedInClient() {
   const account = await createAccount(server);
@@ -71,18 +74,53 @@ it("passes on the server's own refusal", async () => {
   expect(error).toMatchObject({ status: 400, message: 'Enter a name.' });
 });
 
-it("takes a proxy's error page for a server that is away", async () => {
-  const { http, device, onReachable } = await signedInClient();
-  device.transfers.download = async () => ({
+describe('a call that outlives its sign-in', () => {
+  async function answerAfterSwitch(reply) {
+    const { http, device } = await signedInClient();
+    const next = await (await createAccount(server)).logIn();
+    const upload = jest
+      .spyOn(device.transfers, 'upload')
+      .mockImplementation(async () => {
+        await http.tokens.forget();
+        await http.tokens.keep(next);
+        return reply;
+      });
+    const outcome = await http.upload(UPLOAD).catch(toApiError);
+    return { upload, outcome };
+  }
+
+  it('is not repeated as the next account', async () => {
+    const body = '{"code":"not_signed_in","message":"Sign in."}';
+
+    const { upload } = await answerAfterSwitch({ status: 401, body });
+
+    expect(upload).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives the next account no reply', async () => {
+    const { outcome } = await answerAfterSwitch({ status: 200, body: '{}' });
+
+    expect(outcome).toMatchObject({ code: 'sign_in_needed' });
+  });
+});
+
+it("takes a proxy's error page for no reply", async () => {
+  const { http, device } = await signedInClient();
+  device.transfers.upload = async () => ({
     status: 502,
     body: '<h1>Bad Gateway</h1>',
   });
 
-  await expect(http.download({ ...ME, path: 'file' })).rejects.toThrow(
-    'cannot reach',
-  );
+  await expect(http.upload(UPLOAD)).rejects.toThrow('cannot reach');
+});
 
-  expect(onReachable).toHaveBeenLastCalledWith(false);
+it('stays online when only a download fails', async () => {
+  const { http, device, onReachable } = await signedInClient();
+  device.transfers.download = () => Promise.reject(new Error('Disk full'));
+
+  await http.download({ ...ME, path: 'file' }).catch(toApiError);
+
+  await waitFor(() => expect(onReachable.mock.calls).toEqual([[true]]));
 });
 
 describe('the timeout', () => {
@@ -99,7 +137,7 @@ describe('the timeout', () => {
         );
       };
     });
-    const outcome = http.upload({ url: '/files', files: [] }).catch(toApiError);
+    const outcome = http.upload(UPLOAD).catch(toApiError);
     return { transfer: await started, outcome };
   }
 

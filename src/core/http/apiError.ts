@@ -46,3 +46,9 @@ export function toApiError(error: unknown): ApiError {
     }
   );
 }
+
+/** The server says that the user may no longer see what was asked for. */
+export function isWithdrawal(error: unknown): boolean {
+  const { status } = toApiError(error);
+  return status === 403 || status === 404 || status === 410;
+}

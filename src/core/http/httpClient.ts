@@ -5,6 +5,7 @@ import {
   createTransport,
   type DownloadCall,
   type JsonCall,
+  type Transport,
   type UploadCall,
 } from './transport';
 
@@ -23,6 +24,7 @@ export interface HttpClient {
   request: <Reply>(call: ApiCall) => Promise<Reply>;
   upload: <Reply>(call: UploadCall) => Promise<Reply>;
   download: (call: DownloadCall & Authorised) => Promise<void>;
+  probe: Transport['probe'];
   tokens: Tokens;
 }
 
@@ -39,13 +41,9 @@ export function createHttpClient(
   const transport = createTransport(device, onReachable);
   const tokens = createTokens(device.keychain, transport, onLapse);
 
-  async function authorise<Reply>(
-    { bearer }: Authorised,
-    send: (token: string | null) => Promise<Reply>,
+  async function sendAsAccount<Reply>(
+    send: (token: string) => Promise<Reply>,
   ): Promise<Reply> {
-    if (bearer !== undefined) {
-      return send(bearer);
-    }
     const token = await tokens.current();
     try {
       return await send(token);
@@ -57,10 +55,27 @@ export function createHttpClient(
     }
   }
 
+  function authorise<Reply>(
+    { bearer }: Authorised,
+    send: (token: string | null) => Promise<Reply>,
+  ): Promise<Reply> {
+    if (bearer !== undefined) {
+      return send(bearer);
+    }
+    // A call that outlives its sign-in must not be repeated as the next
+    // account, and its reply must not reach that account either.
+    const assertSignedIn = tokens.watchSignIn();
+    return sendAsAccount(token => {
+      assertSignedIn();
+      return send(token);
+    }).finally(assertSignedIn);
+  }
+
   return {
     request: call => authorise(call, token => transport.request(call, token)),
     upload: call => authorise({}, token => transport.upload(call, token)),
     download: call => authorise(call, token => transport.download(call, token)),
+    probe: transport.probe,
     tokens,
   };
 }

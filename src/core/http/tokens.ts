@@ -1,6 +1,7 @@
 import type { Session } from '@paraph/domain/schemas/accounts';
 
 import { i18n } from '../../i18n';
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { Keychain } from '../device/types';
 import { RequestFailure, toApiError } from './apiError';
 import type { Transport } from './transport';
@@ -16,6 +17,8 @@ export interface Tokens {
   keep: (session: Session) => Promise<void>;
   /** Gives back the refresh token, so that the server can drop it too. */
   forget: () => Promise<string | null>;
+  /** Gives a check that throws once the present sign-in has ended. */
+  watchSignIn: () => () => void;
 }
 
 export function createTokens(
@@ -23,32 +26,45 @@ export function createTokens(
   transport: Transport,
   onLapse: () => void,
 ): Tokens {
+  const inTurn = oneAtATime();
+  let signInsEnded = 0;
   let accessToken: string | null = null;
   let refreshing: Promise<string> | null = null;
 
+  function watchSignIn(): () => void {
+    const endedBefore = signInsEnded;
+    return () => {
+      if (signInsEnded !== endedBefore) {
+        throw signInNeeded();
+      }
+    };
+  }
+
   async function keep(session: Session): Promise<void> {
-    await keychain.set(REFRESH_TOKEN, session.refreshToken);
+    const assertSignedIn = watchSignIn();
+    await inTurn(() => keychain.set(REFRESH_TOKEN, session.refreshToken));
+    assertSignedIn();
     accessToken = session.accessToken;
   }
 
-  async function forget(): Promise<string | null> {
-    // Signing out must work even if the keychain can no longer be read.
-    const refreshToken = await keychain.get(REFRESH_TOKEN).catch(() => null);
-    await keychain.remove(REFRESH_TOKEN);
+  function forget(): Promise<string | null> {
+    signInsEnded += 1;
     accessToken = null;
-    return refreshToken;
+    // Signing out must work even if the keychain no longer does.
+    return inTurn(async () => {
+      const refreshToken = await keychain.get(REFRESH_TOKEN).catch(() => null);
+      await keychain.remove(REFRESH_TOKEN).catch(() => undefined);
+      return refreshToken;
+    });
   }
 
   async function refresh(): Promise<string> {
-    const refreshToken = await keychain.get(REFRESH_TOKEN);
+    const assertSignedIn = watchSignIn();
+    const refreshToken = await inTurn(() => keychain.get(REFRESH_TOKEN));
     const session = refreshToken && (await redeem(transport, refreshToken));
+    assertSignedIn();
 
-    // Someone signed out or in meanwhile, and this reply is not theirs.
-    if ((await keychain.get(REFRESH_TOKEN)) !== refreshToken) {
-      throw signInNeeded();
-    }
     if (!session) {
-      await forget();
       onLapse();
       throw signInNeeded();
     }
@@ -73,7 +89,7 @@ export function createTokens(
     return current();
   }
 
-  return { current, replace, keep, forget };
+  return { current, replace, keep, forget, watchSignIn };
 }
 
 /** Null only if the server refuses the token: no network is not a refusal. */

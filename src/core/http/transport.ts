@@ -34,6 +34,8 @@ export interface Transport {
   request: <Reply>(call: JsonCall, token: string | null) => Promise<Reply>;
   upload: <Reply>(call: UploadCall, token: string | null) => Promise<Reply>;
   download: (call: DownloadCall, token: string | null) => Promise<void>;
+  /** Finds out whether the server is reachable. */
+  probe: () => void;
 }
 
 export function createTransport(
@@ -48,6 +50,7 @@ export function createTransport(
     { url, onProgress }: Pick<UploadCall, 'url' | 'onProgress'>,
     token: string | null,
     send: (transfer: Transfer) => Promise<TransferReply>,
+    onNoReply: () => void,
   ): Promise<Reply> {
     const silence = watchForSilence();
     const outcome = await send({
@@ -66,24 +69,46 @@ export function createTransport(
       .catch(() => null)
       .finally(silence.stop);
 
-    onReachable(outcome !== null);
     if (!outcome) {
+      onNoReply();
       throw noReply(silence.signal.aborted ? 'timeout' : 'unreachable');
     }
+    onReachable(true);
     if (outcome instanceof RequestFailure) {
       throw outcome;
     }
     return outcome.data as Reply;
   }
 
+  const request: Transport['request'] = (call, token) =>
+    exchange(
+      call,
+      token,
+      transfer => sendJson(call, transfer),
+      () => onReachable(false),
+    );
+
+  function probe(): void {
+    request({ url: '/health' }, null).catch(() => undefined);
+  }
+
+  // A file can fail by itself, as on a full disk, while the server is there.
   return {
-    request: (call, token) =>
-      exchange(call, token, transfer => sendJson(call, transfer)),
+    request,
+    probe,
     upload: (call, token) =>
-      exchange(call, token, transfer => transfers.upload(transfer, call.files)),
+      exchange(
+        call,
+        token,
+        transfer => transfers.upload(transfer, call.files),
+        probe,
+      ),
     download: (call, token) =>
-      exchange(call, token, transfer =>
-        transfers.download(transfer, call.path),
+      exchange(
+        call,
+        token,
+        transfer => transfers.download(transfer, call.path),
+        probe,
       ),
   };
 }

@@ -33,6 +33,11 @@ export function accountStorage(userId: string): JsonStorage {
   return openDatabase(`account-${userId}`);
 }
 
+/** For what the server can give again, so that it can be cleared by itself. */
+export function replyStorage(userId: string): JsonStorage {
+  return openDatabase(`replies-${userId}`);
+}
+
 /** For what belongs to the phone, whoever is signed in. */
 export function deviceStorage(): JsonStorage {
   return openDatabase('device');

@@ -3,8 +3,8 @@ import type { HttpClient } from '../http/httpClient';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_CACHE_BYTES = 200 * MEGABYTE;
-// Listing the folder is slow, so its size is checked only now and then.
-const DOWNLOADS_BETWEEN_TRIMS = 20;
+// Listing the folder is slow and a page is small, so not every page trims it.
+const PAGES_BETWEEN_TRIMS = 20;
 
 export interface RemoteFile {
   url: string;
@@ -19,8 +19,8 @@ export interface RemoteFile {
 export interface FileCache {
   /** The file's path, once it has been downloaded. */
   get: (userId: string | null, file: RemoteFile) => Promise<string>;
-  /** Downloads it again, for a file that changes. */
-  refresh: (userId: string | null, file: RemoteFile) => Promise<string>;
+  /** For a file that may yet change. `get` never answers with this copy. */
+  getFresh: (userId: string | null, file: RemoteFile) => Promise<string>;
   clear: () => Promise<void>;
 }
 
@@ -31,43 +31,61 @@ export function createFileCache(
 ): FileCache {
   const underWay = new Map<string, Promise<string>>();
   let downloads = 0;
+  let timesCleared = 0;
 
-  async function refresh(
+  async function download(
     userId: string | null,
     file: RemoteFile,
+    path: string,
   ): Promise<string> {
-    if (downloads++ % DOWNLOADS_BETWEEN_TRIMS === 0) {
+    const clearedBefore = timesCleared;
+    const isPage = file.url.includes('/pages/');
+    if (downloads++ % PAGES_BETWEEN_TRIMS === 0 || !isPage) {
       await evictOldest(files, folderOf(userId), maxBytes);
     }
-    const path = pathOf(userId, file);
-    await http.download({ ...file, path });
+    try {
+      await http.download({ ...file, path });
+    } finally {
+      // A file that was on its way at sign-out must not stay behind.
+      if (timesCleared !== clearedBefore) {
+        await files.remove(path);
+      }
+    }
     return path;
   }
 
   function get(userId: string | null, file: RemoteFile): Promise<string> {
-    const path = pathOf(userId, file);
+    const path = `${folderOf(userId)}/${nameOf(file)}`;
     const getting =
       underWay.get(path) ??
       files
         .exists(path)
-        .then(exists => (exists ? path : refresh(userId, file)))
+        .then(exists => (exists ? path : download(userId, file, path)))
         .finally(() => underWay.delete(path));
     underWay.set(path, getting);
     return getting;
   }
 
-  return { get, refresh, clear: () => files.remove('cache') };
+  return {
+    get,
+    getFresh: (userId, file) =>
+      download(userId, file, `${folderOf(userId)}/fresh-${nameOf(file)}`),
+    clear: () => {
+      timesCleared += 1;
+      return files.remove('cache');
+    },
+  };
 }
 
 function folderOf(userId: string | null): string {
   return `cache/${userId ?? 'guest'}`;
 }
 
-function pathOf(userId: string | null, { url }: RemoteFile): string {
+function nameOf({ url }: RemoteFile): string {
   const name = url.slice(1).replace(/[^a-z0-9-]/gi, '_');
   // iOS decides how to show a file by its extension.
   const extension = url.includes('/image') ? 'webp' : 'pdf';
-  return `${folderOf(userId)}/${name}.${extension}`;
+  return `${name}.${extension}`;
 }
 
 async function evictOldest(

@@ -1,39 +1,46 @@
 import { oneAtATime } from '../../utils/oneAtATime';
-import { accountStorage } from './accountStorage';
+import { replyStorage } from './accountStorage';
 
-const MAX_SAVED_REPLIES = 300;
-const NEWEST_FIRST = 'reply-keys';
+// Counted apart, so that searching or reading never pushes the templates out.
+const MAX_REPLIES_PER_ENDPOINT = 200;
+
+export interface SavedQuery {
+  endpointName: string;
+  queryCacheKey: string;
+}
 
 /** The server's last answer to each query, for showing first and offline. */
 export interface SavedReplies {
-  read: (queryKey: string) => Promise<unknown>;
-  write: (queryKey: string, reply: unknown) => Promise<void>;
-  remove: (queryKey: string) => Promise<void>;
+  read: (query: SavedQuery) => Promise<unknown>;
+  write: (query: SavedQuery, reply: unknown) => Promise<void>;
+  remove: (query: SavedQuery) => Promise<void>;
+  clear: () => Promise<void>;
 }
 
 const inTurn = oneAtATime();
 
 export function savedReplies(userId: string): SavedReplies {
-  const storage = accountStorage(userId);
-  const keyOf = (queryKey: string): string => `reply/${queryKey}`;
+  const storage = replyStorage(userId);
 
-  async function write(key: string, reply: unknown): Promise<void> {
-    const earlier = (await storage.read<string[]>(NEWEST_FIRST)) ?? [];
+  async function write(
+    { endpointName, queryCacheKey: key }: SavedQuery,
+    reply: unknown,
+  ): Promise<void> {
+    const index = `newest-first/${endpointName}`;
+    const earlier = (await storage.read<string[]>(index)) ?? [];
     const keys = [key, ...earlier.filter(other => other !== key)];
 
-    await Promise.all(keys.splice(MAX_SAVED_REPLIES).map(storage.remove));
-    await storage.write(NEWEST_FIRST, keys);
+    await Promise.all(
+      keys.splice(MAX_REPLIES_PER_ENDPOINT).map(storage.remove),
+    );
+    await storage.write(index, keys);
     await storage.write(key, reply);
   }
 
   return {
-    read: queryKey => storage.read(keyOf(queryKey)),
-    write: (queryKey, reply) => inTurn(() => write(keyOf(queryKey), reply)),
-    remove: queryKey => inTurn(() => storage.remove(keyOf(queryKey))),
+    read: query => storage.read(query.queryCacheKey),
+    write: (query, reply) => inTurn(() => write(query, reply)),
+    remove: query => inTurn(() => storage.remove(query.queryCacheKey)),
+    clear: () => inTurn(storage.clear),
   };
-}
-
-/** Sign-out waits for this, so that no reply lands after the clearing. */
-export function repliesWritten(): Promise<void> {
-  return inTurn(() => Promise.resolve());
 }

@@ -79,7 +79,7 @@ const draftsSlice = createSlice({
       state.accountId = payload.accountId;
       state.deviceId = payload.deviceId;
       // A file that launched the app may have started a draft already.
-      Object.assign(state.byId, payload.byId);
+      state.byId = { ...payload.byId, ...state.byId };
     },
 
     draftsUnloaded: () => initialState,

@@ -6,7 +6,7 @@ import type {
   TemplateContent,
 } from '@paraph/domain/schemas/templates';
 
-import { api } from '../api';
+import { api, refreshDocument } from '../api';
 import type { AppThunk } from '../types';
 import { dropSavedCodes, readCodes, type WaitingCodes } from './accessCodes';
 import { draftActions } from './draftsSlice';
@@ -36,11 +36,9 @@ function recordRefusal(draft: LocalDraft, error: unknown): AppThunk {
 export function refreshLists({ id, purpose }: LocalDraft): AppThunk {
   return dispatch => {
     dispatch(
-      api.util.invalidateTags(
-        purpose === 'template'
-          ? ['Templates']
-          : [{ type: 'Document', id }, 'Documents', 'Dashboard'],
-      ),
+      purpose === 'template'
+        ? api.util.invalidateTags(['Templates'])
+        : refreshDocument(id),
     );
   };
 }

@@ -17,6 +17,7 @@ const stopped = Promise.race([
 ]);
 // A test's webhook receiver is on loopback.
 const server = await startTestServer({
+  ...JSON.parse(process.argv[2] ?? '{}'),
   config: { allowsPrivateWebhooks: true },
 });
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../../../../e2e/app/support/accounts';
-import { fillIn, tap } from '../../../../e2e/app/support/actions';
+import { fillIn, signInAs, tap } from '../../../../e2e/app/support/actions';
 import { launchApp } from '../../../../e2e/app/support/launchApp';
 import { useServer } from '../../../../e2e/app/support/server';
 
@@ -52,6 +52,15 @@ describe('with a password', () => {
 
     expect(await screen.findByText(/email or password/i)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+  });
+
+  it('says so if the keychain will not keep the sign-in', async () => {
+    const { device } = await launchApp(server);
+    device.keychain.set = () => Promise.reject(new Error('Keystore is busy'));
+
+    await signInAs(await createAccount(server));
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
   it('points out an invalid email beside its field', async () => {
@@ -142,9 +151,7 @@ describe('confirming the email', () => {
     const phone = await launchApp(server);
     await act(() => phone.script.openLink(link));
 
-    await fillIn('Email', email);
-    await fillIn('Password', password);
-    await tap('Sign in');
+    await signInAs({ email, password });
 
     expect(
       await screen.findByText('Your email is confirmed'),

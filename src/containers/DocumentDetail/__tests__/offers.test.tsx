@@ -49,8 +49,8 @@ describe('the actions on offer', () => {
     await sendDocument(server, member);
     await launchApp(server, { account: admin });
 
-    await tap('Documents', 'tab');
-    await tap('Team', 'tab');
+    await tap('Documents');
+    await tap('Team');
     await tap('Lease');
 
     await screen.findByText('Details');

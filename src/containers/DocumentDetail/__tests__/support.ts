@@ -7,7 +7,7 @@ import { launchApp } from '../../../../e2e/app/support/launchApp';
 
 export async function openLease(server, account) {
   const phone = await launchApp(server, { account });
-  await tap('Documents', 'tab');
+  await tap('Documents');
   await tap('Lease');
   await screen.findByText('Details');
   return phone;

@@ -16,7 +16,7 @@ const server = useServer();
 
 async function openDocuments(account) {
   const phone = await launchApp(server, { account });
-  await tap('Documents', 'tab');
+  await tap('Documents');
   return phone;
 }
 
@@ -124,7 +124,7 @@ describe('in a team', () => {
     await createDraft(server, member, { title: 'Lease, unsent' });
     await openDocuments(admin);
 
-    await tap('Team', 'tab');
+    await tap('Team');
 
     await expectRows(/^Lease/, ['Lease, sent']);
   });
@@ -135,7 +135,7 @@ describe('in a team', () => {
     await openDocuments(member);
 
     await screen.findByText('No documents yet');
-    expect(screen.queryByRole('tab', { name: 'Team' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Team' })).toBeNull();
   });
 });
 

@@ -12,7 +12,7 @@ const server = useServer();
 
 async function openSetting(account, name) {
   const phone = await launchApp(server, { account });
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap(name);
   return phone;
 }

@@ -22,7 +22,7 @@ async function openAfterRequests(...titles) {
     await send(title);
   }
   await launchApp(server, { account: signer });
-  await tap(/^Notifications/, 'tab');
+  await tap(/^Notifications/);
 
   const unread = async () =>
     (await signer.get('/notifications')).items
@@ -60,11 +60,11 @@ it('marks only the opened notification as read', async () => {
 
 it('clears the tab’s badge when all are marked read', async () => {
   await openAfterRequests('Lease', 'Contract');
-  await screen.findByRole('tab', { name: /2 unread/ });
+  await screen.findByRole('button', { name: /2 unread/ });
 
   await tap('Mark all read');
 
   expect(
-    await screen.findByRole('tab', { name: 'Notifications' }),
+    await screen.findByRole('button', { name: 'Notifications' }),
   ).toBeVisible();
 });

@@ -151,7 +151,7 @@ describe('fields that lose their signer', () => {
     const { expectOnServer } = await openDraft(server, both);
 
     await tap('Example Tenant');
-    await tap('Reviewer', 'tab');
+    await tap('Reviewer');
     await tap('Save');
     await tap('Delete the fields');
 

@@ -40,7 +40,7 @@ it('leaves only the sent document over the tabs', async () => {
   await screen.findByText('Waiting for Example Tenant.');
   await tap('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
 });
 
 it('sets the expiry from the calendar, and keeps the alert before it', async () => {

@@ -16,7 +16,7 @@ async function openWithSaved(...texts) {
     });
   }
   await launchApp(server, { account });
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap('Saved signatures');
 }
 
@@ -36,7 +36,7 @@ it("suggests initials from the account's name", async () => {
   await openWithSaved();
 
   await tap('Add initials');
-  await tap('Type', 'tab');
+  await tap('Type');
   await tap('Save');
 
   expect(await theDefault('Typed, ET')).toBeOnTheScreen();

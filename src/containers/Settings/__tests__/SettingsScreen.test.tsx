@@ -11,7 +11,7 @@ const server = useServer();
 async function openSetting(name) {
   const account = await createAccount(server);
   const phone = await launchApp(server, { account });
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap(name);
   return { account, phone };
 }
@@ -88,7 +88,7 @@ it('keeps the chosen theme through a restart', async () => {
 
   await phone.restart();
 
-  await tap('Settings', 'tab');
+  await tap('Settings');
   expect(
     await screen.findByRole('button', { name: 'Theme' }),
   ).toHaveTextContent(/Dark/);
@@ -114,7 +114,7 @@ describe('Sign out', () => {
     await tap('Add me');
     await phone.restart();
 
-    await tap('Settings', 'tab');
+    await tap('Settings');
     await tap('Sign out');
 
     expect(

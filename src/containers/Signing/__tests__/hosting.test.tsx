@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillIn, tap } from '../../../../e2e/app/support/actions';
+import { signInAs, tap } from '../../../../e2e/app/support/actions';
 import { launchApp } from '../../../../e2e/app/support/launchApp';
 import { useServer } from '../../../../e2e/app/support/server';
 import {
@@ -10,7 +10,7 @@ import {
 
 const server = useServer();
 
-const homeTab = () => screen.findByRole('tab', { name: 'Home' });
+const homeTab = () => screen.findByRole('button', { name: 'Home' });
 const guestScreen = () =>
   screen.findByRole('button', { name: 'Agree and continue' });
 
@@ -53,7 +53,7 @@ it("offers the guest none of the host's saved signatures", async () => {
   await tap('Sign here');
 
   await screen.findByLabelText('Drawing area');
-  expect(screen.queryByRole('tab', { name: 'Saved' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Saved' })).toBeNull();
   expect(screen.queryByText('Save for reuse')).toBeNull();
 });
 
@@ -63,7 +63,9 @@ it('stays locked after a restart', async () => {
   await phone.restart();
 
   expect(await guestScreen()).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByText('Home', { includeHiddenElements: true }),
+  ).toBeNull();
 });
 
 it('follows no link or notification while the guest has the phone', async () => {
@@ -75,6 +77,16 @@ it('follows no link or notification while the guest has the phone', async () => 
   });
 
   expect(await guestScreen()).toBeOnTheScreen();
+});
+
+it("raises none of the host's notifications for the guest", async () => {
+  const { phone, document } = await handOver();
+
+  await act(() =>
+    phone.script.push({ id: '1', documentId: document.id, text: 'Signed' }),
+  );
+
+  expect(phone.script.notifications).toEqual([]);
 });
 
 it('stays locked when the phone refuses to unlock', async () => {
@@ -92,9 +104,7 @@ it('unlocks by signing in again', async () => {
   await tap('Close');
 
   await tap('Sign in again instead');
-  await fillIn('Email', sender.email);
-  await fillIn('Password', sender.password);
-  await tap('Sign in');
+  await signInAs(sender);
 
   expect(await homeTab()).toBeOnTheScreen();
 });

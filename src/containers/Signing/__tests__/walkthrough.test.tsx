@@ -70,7 +70,7 @@ describe('the pad', () => {
     const { values } = await startSigning();
 
     await tap('Sign here');
-    await tap('Type', 'tab');
+    await tap('Type');
     await tap('Formal hand', 'radio');
     await tap('Adopt and sign');
     await finish();

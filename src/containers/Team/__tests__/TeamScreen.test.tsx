@@ -10,7 +10,7 @@ const server = useServer();
 
 async function openTeam(account) {
   await launchApp(server, { account });
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap('Team');
 }
 
@@ -23,8 +23,8 @@ it('gives whoever creates a team its tab under Documents', async () => {
   await screen.findByText('1 member');
 
   await tap('Back');
-  await tap('Documents', 'tab');
-  expect(await screen.findByRole('tab', { name: 'Team' })).toBeVisible();
+  await tap('Documents');
+  expect(await screen.findByRole('button', { name: 'Team' })).toBeVisible();
 });
 
 it('mails an invitation', async () => {

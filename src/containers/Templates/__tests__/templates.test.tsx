@@ -38,7 +38,7 @@ async function createTemplate() {
 
 async function openTemplates() {
   const app = await launchApp(server, { account });
-  await tap('Templates', 'tab');
+  await tap('Templates');
   return app;
 }
 
