@@ -66,6 +66,28 @@ describe('merging', () => {
     expect(targets).toEqual(pdf.getPages().map(page => page.ref));
   });
 
+  it('keeps the bookmarks of each file, with their pages', async () => {
+    const bookmarked = rawPdf({
+      catalog: '/Outlines 5 0 R/Dests<</top[3 0 R/Fit]>>',
+      objects: [
+        '<</First 6 0 R/Last 6 0 R/Count 1>>',
+        '<</Title(Terms)/Parent 5 0 R/Dest/top>>',
+      ],
+    });
+
+    const pdf = await PDF.load((await merge(bookmarked, bookmarked)).pdf);
+
+    const resolve = resolverOf(pdf);
+    const first = pdf
+      .getCatalog()
+      .getDict('Outlines', resolve)
+      .getDict('First', resolve);
+    const targets = [first, first.getDict('Next', resolve)].map(bookmark =>
+      bookmark.getArray('Dest').at(0),
+    );
+    expect(targets).toEqual(pdf.getPages().map(page => page.ref));
+  });
+
   it('leads each page to its own tags', async () => {
     const pdf = await PDF.load(
       (await merge(tagged('First'), tagged('Second'))).pdf,

@@ -3,13 +3,14 @@ import { PDF, PdfNull, PdfRef } from '@libpdf/core';
 import { savePdf } from '../clean/savePdf';
 import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
 import { refTo, replaceEverywhere, resolverOf } from '../objects';
+import { mergeBookmarks } from './mergeBookmarks';
 import { mergeLayers } from './mergeLayers';
 import { mergeTags } from './mergeTags';
 import { spellOutLinks } from './spellOutLinks';
 
 export type MergePart = Pick<WorkingPdf, 'pdf' | 'formFields'>;
 
-/** Joins working PDFs. libpdf's own merging would break links and drop tags and layers. */
+/** Joins working PDFs. libpdf's own merging would break links and drop bookmarks, tags and layers. */
 export async function mergePdfs(parts: MergePart[]): Promise<WorkingPdf> {
   const merged = emptyPdf();
   const formFields: WorkingPdf['formFields'] = [];
@@ -33,6 +34,7 @@ function append(merged: PDF, part: PDF): void {
   spellOutLinks(part);
   moveObjects(part, merged);
 
+  mergeBookmarks(merged, catalog);
   mergeLayers(merged, catalog);
   mergeTags(merged, catalog);
   merged.upgradeVersion(part.version);

@@ -4,11 +4,10 @@ import {
   childDict,
   dictsOf,
   refTo,
-  replaceEverywhere,
   type Resolve,
   resolverOf,
 } from '../objects';
-import { appendTo, treeEntries } from './trees';
+import { appendTo, dictsUnder, treeEntries } from './trees';
 
 /** Adds a part's tags, by which screen readers find their way, to the merged file's. */
 export function mergeTags(merged: PDF, partCatalog: PdfDict): void {
@@ -69,15 +68,7 @@ function renumberContent(
   offset: number,
   resolve: Resolve,
 ): void {
-  const dicts = new Set<PdfDict>();
-  replaceEverywhere(partCatalog, resolve, (value, target) => {
-    if (target instanceof PdfDict) {
-      dicts.add(target);
-    }
-    return value;
-  });
-
-  for (const dict of dicts) {
+  for (const dict of dictsUnder(partCatalog, resolve)) {
     for (const key of ['StructParent', 'StructParents']) {
       const number = dict.getNumber(key, resolve);
       if (number) {

@@ -1,10 +1,10 @@
 import { type PDF, PdfDict } from '@libpdf/core';
 
-import { allAnnotations, textIn } from '../clean/annotations';
+import { textIn } from '../clean/annotations';
 import { follow, resolverOf } from '../objects';
-import { treeEntries } from './trees';
+import { dictsUnder, treeEntries } from './trees';
 
-/** Points links at pages instead of named places, since two files may use one name. */
+/** Points links and bookmarks at pages instead of named places, since two files may use one name. */
 export function spellOutLinks(pdf: PDF): void {
   const resolve = resolverOf(pdf);
   const catalog = pdf.getCatalog();
@@ -19,17 +19,13 @@ export function spellOutLinks(pdf: PDF): void {
     ].map(([name, place]) => [textIn(name), follow(place, resolve)]),
   );
 
-  function spellOut(dict: PdfDict | undefined, key: string): void {
-    const name = textIn(dict?.get(key, resolve));
+  for (const dict of dictsUnder(catalog, resolve)) {
+    const key = dict.getName('S', resolve)?.value === 'GoTo' ? 'D' : 'Dest';
+    const name = textIn(dict.get(key, resolve));
     const place = name ? places.get(name) : undefined;
     const destination = place instanceof PdfDict ? place.get('D') : place;
     if (destination) {
-      dict?.set(key, destination);
+      dict.set(key, destination);
     }
-  }
-
-  for (const { dict } of allAnnotations(pdf)) {
-    spellOut(dict, 'Dest');
-    spellOut(dict.getDict('A', resolve), 'D');
   }
 }

@@ -1,6 +1,12 @@
-import { PdfArray, type PdfDict, type PdfObject } from '@libpdf/core';
+import { PdfArray, PdfDict, type PdfObject } from '@libpdf/core';
 
-import { dictsOf, follow, listOf, type Resolve } from '../objects';
+import {
+  dictsOf,
+  follow,
+  listOf,
+  replaceEverywhere,
+  type Resolve,
+} from '../objects';
 
 /** The keys and values of a name tree (`Names`) or a number tree (`Nums`). */
 export function treeEntries(
@@ -21,6 +27,17 @@ export function treeEntries(
     });
   }
   return entries;
+}
+
+export function dictsUnder(root: PdfDict, resolve: Resolve): Set<PdfDict> {
+  const dicts = new Set<PdfDict>();
+  replaceEverywhere(root, resolve, (value, target) => {
+    if (target instanceof PdfDict) {
+      dicts.add(target);
+    }
+    return value;
+  });
+  return dicts;
 }
 
 export function appendTo(dict: PdfDict, key: string, items: PdfObject[]): void {
