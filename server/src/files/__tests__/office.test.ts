@@ -15,7 +15,9 @@ import {
   lacksOffice,
   picture,
   relation,
+  wordField,
   wordPages,
+  workbook,
   xlsx,
 } from './support/officeFiles';
 import { textOf, upload } from './support/uploads';
@@ -38,6 +40,46 @@ it('fails a Word file of more than 500 pages', async () => {
   const file = await upload(owner, docx(wordPages(...Array(510).fill('Page'))));
 
   expect(file.error).toContain('at most 500 pages');
+});
+
+describe('fields and formulas', () => {
+  const shownBy = async (file: Uint8Array) =>
+    textOf(owner, await upload(owner, file));
+
+  it.each([
+    ['FILENAME \\p', 'Lease.docx'],
+    ['REF deletedClause', '4.2'],
+    ['IF 1 = 1 monthly weekly', 'monthly'],
+    ['=SUM(ABOVE)', '1,450.00'],
+  ])('shows what Word showed for %s', async (code, shown) => {
+    expect(await shownBy(docx(wordField(code, shown)))).toBe(shown);
+  });
+
+  it('keeps page numbers current', async () => {
+    expect(await shownBy(docx(wordField('PAGE', '7')))).toBe('1');
+  });
+
+  it('shows what was stored for a function that LibreOffice lacks', async () => {
+    const cell =
+      '<c r="A1" t="str"><f>GOOGLETRANSLATE("Miete")</f><v>Rent</v></c>';
+
+    expect(await shownBy(workbook(cell))).toBe('Rent');
+  });
+
+  it('calculates a workbook whose program stored only zeros', async () => {
+    const settings = '<calcPr fullCalcOnLoad="1"/>';
+    const cell = '<c r="A1"><f>2*725</f><v>0</v></c>';
+
+    expect(await shownBy(workbook(cell, { settings }))).toBe('1450');
+  });
+
+  it('prints no path of the server in a footer', async () => {
+    const printSetup =
+      '<headerFooter><oddFooter>R&amp;&amp;F &amp;Z&amp;F</oddFooter></headerFooter>';
+    const cell = '<c r="A1"><v>1450</v></c>';
+
+    expect(await shownBy(workbook(cell, { printSetup }))).toMatch(/^R&F$/m);
+  });
 });
 
 describe('a wide sheet', () => {

@@ -2,12 +2,21 @@ import { strFromU8, strToU8, unzipSync, type Unzipped, zipSync } from 'fflate';
 
 import { damaged, PdfRefusal, unsupportedFile } from '../refusal';
 import { fitToPageWidth } from './fitToPageWidth';
+import {
+  hasTrueResults,
+  withFormulasOnly,
+  withoutPrintedPath,
+  withResultsOnly,
+  withStoredFieldResults,
+} from './storedResults';
 import { withoutOutsideLinks } from './withoutOutsideLinks';
 
 const MAX_UNPACKED_MEGABYTES = 150;
 const MAX_PARTS = 5000;
 
 const RELATIONSHIPS = /\.rels$/i;
+const WORD_TEXT =
+  /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/i;
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/i;
 
 export interface OfficeFile {
@@ -20,13 +29,15 @@ export function prepareOfficeFile(bytes: Uint8Array): OfficeFile {
   try {
     const parts = unpack(bytes);
     const format = formatOf(parts);
-    for (const [name, part] of Object.entries(parts)) {
-      if (RELATIONSHIPS.test(name)) {
-        parts[name] = strToU8(withoutOutsideLinks(strFromU8(part)));
-      } else if (WORKSHEET.test(name)) {
-        parts[name] = strToU8(fitToPageWidth(strFromU8(part)));
-      }
-    }
+    const settleFormulas = hasTrueResults(textOf(parts, 'xl/workbook.xml'))
+      ? withResultsOnly
+      : withFormulasOnly;
+
+    edit(parts, RELATIONSHIPS, withoutOutsideLinks);
+    edit(parts, WORD_TEXT, withStoredFieldResults);
+    edit(parts, WORKSHEET, xml =>
+      fitToPageWidth(withoutPrintedPath(settleFormulas(xml))),
+    );
     return { bytes: zipSync(parts, { level: 0 }), format };
   } catch (error) {
     throw error instanceof PdfRefusal ? error : damaged('file');
@@ -52,8 +63,22 @@ function unpack(bytes: Uint8Array): Unzipped {
   });
 }
 
+function textOf(parts: Unzipped, name: string): string {
+  return strFromU8(parts[name] ?? new Uint8Array());
+}
+
+function edit(
+  parts: Unzipped,
+  names: RegExp,
+  change: (xml: string) => string,
+): void {
+  for (const name of Object.keys(parts).filter(name => names.test(name))) {
+    parts[name] = strToU8(change(textOf(parts, name)));
+  }
+}
+
 function formatOf(parts: Unzipped): OfficeFile['format'] {
-  const types = strFromU8(parts['[Content_Types].xml'] ?? new Uint8Array());
+  const types = textOf(parts, '[Content_Types].xml');
   if (/(wordprocessingml|ms-word)[.\w]{1,40}\.main\+xml/.test(types)) {
     return 'docx';
   }

@@ -52,6 +52,11 @@ export function wordPages(...texts: string[]) {
     .join('');
 }
 
+/** A field, with the text that Word last showed for it. */
+export function wordField(code: string, shown: string) {
+  return `<w:p><w:fldSimple w:instr=" ${code} "><w:r><w:t>${shown}</w:t></w:r></w:fldSimple></w:p>`;
+}
+
 export function picture(source: string) {
   const size = 'cx="900000" cy="900000"';
   return `<w:p><w:r><w:drawing>
@@ -67,18 +72,25 @@ export function picture(source: string) {
 
 /** A sheet of one row, with up to 26 formulas. */
 export function xlsx(formulas: string[], printSetup = '') {
-  const sheets = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
   const cells = formulas.map(
     (formula, index) =>
       `<c r="${String.fromCharCode(65 + index)}1"><f>${formula}</f></c>`,
   );
+  return workbook(cells.join(''), { printSetup });
+}
+
+export function workbook(
+  cells: string,
+  { printSetup = '', settings = '' } = {},
+) {
+  const sheets = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
   return pack('xl/workbook.xml', 'spreadsheetml.sheet', {
     'xl/workbook.xml': `<workbook ${sheets} xmlns:r="${RELATIONS}">
-      <sheets><sheet name="Rent" sheetId="1" r:id="sheet"/></sheets></workbook>`,
+      <sheets><sheet name="Rent" sheetId="1" r:id="sheet"/></sheets>${settings}</workbook>`,
     'xl/_rels/workbook.xml.rels': relations(
       relation('sheet', 'worksheet', 'worksheets/sheet1.xml'),
     ),
     'xl/worksheets/sheet1.xml': `<worksheet ${sheets}>
-      <sheetData><row r="1">${cells.join('')}</row></sheetData>${printSetup}</worksheet>`,
+      <sheetData><row r="1">${cells}</row></sheetData>${printSetup}</worksheet>`,
   });
 }
