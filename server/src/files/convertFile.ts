@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 
 import type { WorkingPdf } from '../pdf/clean/workingPdf';
 import { PdfRefusal } from '../pdf/refusal';
 import type { FileUpdate } from '../platform/database/tables/files';
 import type { Services } from '../platform/services';
+import { sha256Of } from '../platform/sha256';
 import { fileFolder, uploadKey } from './fileKeys';
 import {
   type FileSource,
@@ -49,7 +50,10 @@ async function store(
 ): Promise<FileUpdate> {
   // A new key each time, so that a second run cannot change a file that is ready.
   const workingKey = `${fileFolder(file.id)}/working-${randomUUID()}.pdf`;
-  await storage.write(workingKey, working.pdf);
+  const [workingSha256] = await Promise.all([
+    sha256Of(working.pdf),
+    storage.write(workingKey, working.pdf),
+  ]);
   const uploads = file.uploads.map(upload => ({
     ...upload,
     isSigned: working.wasSigned ?? upload.isSigned,
@@ -58,7 +62,7 @@ async function store(
   return {
     status: 'ready',
     workingKey,
-    workingSha256: createHash('sha256').update(working.pdf).digest('hex'),
+    workingSha256,
     uploads: JSON.stringify(uploads),
     pages: JSON.stringify(working.pages),
     formFields: JSON.stringify(working.formFields),
@@ -79,6 +83,11 @@ function warningsAbout({ name }: FileSource, working: WorkingPdf): string[] {
   if (working.hadAttachments) {
     warnings.push(
       `“${name}” has other files attached inside it. They are left out, because signers would not see them.`,
+    );
+  }
+  if (working.hadPopUpNotes) {
+    warnings.push(
+      `“${name}” has comments that open in a pop-up. Their marks stay on the page, but their words are left out, because signers would not see them.`,
     );
   }
   return warnings;

@@ -106,6 +106,46 @@ describe('comments', () => {
     expect(await inkOn(pdf)).not.toBeNull();
   });
 
+  it.each([
+    ['is empty', '0 0 0 0'],
+    ['lies off the page', '900 900 950 950'],
+    ['is too wide', '0 0 612 792'],
+  ])('strikes out the marked text where the rectangle %s', async (_, rect) => {
+    const page = `/Annots[<</Subtype/StrikeOut/C[0]/Rect[${rect}]/QuadPoints[100 140 200 140 100 120 200 120]>>]`;
+
+    const { pdf } = await cleanPdf(rawPdf({ content: '', page }));
+
+    const { x, w } = await inkOn(pdf);
+    expect([x * 612, w * 612]).toEqual([
+      expect.closeTo(100, -1),
+      expect.closeTo(100, -1),
+    ]);
+  });
+
+  it('lets text show through a highlight that is drawn solid', async () => {
+    const { pdf } = await cleanPdf(
+      rawPdf({
+        content: text('Rent', 110, 110),
+        page: comment('/Subtype/Highlight/AP<</N 5 0 R>>'),
+        objects: [stream('1 g 0 0 100 40 re f', '/BBox[0 0 100 40]')],
+      }),
+    );
+
+    expect(await inkOn(pdf)).not.toBeNull();
+  });
+
+  it.each([
+    ['Text', true],
+    ['FreeText', false],
+  ])(
+    'tells whether the words of a %s comment are left out',
+    async (subtype, areLeftOut) => {
+      const page = comment(`/Subtype/${subtype}/Contents(Too high)`);
+
+      expect((await cleanPdf(rawPdf({ page }))).hadPopUpNotes).toBe(areLeftOut);
+    },
+  );
+
   it('keeps a note upright on a rotated page', async () => {
     const turned = { content: '', tree: '/Rotate 90' };
     const { pdf } = await cleanPdf(

@@ -42,6 +42,11 @@ export class Annotation {
     return this.hasFlag(NO_ROTATE);
   }
 
+  /** Viewers let text show through a highlight, even one that is drawn solid. */
+  get blendMode(): string {
+    return this.subtype === 'Highlight' ? 'Multiply' : this.text('BM');
+  }
+
   /** A checkbox has one appearance for each of its states. */
   get states(): PdfDict | undefined {
     return this.dict.getDict('AP', this.resolve)?.getDict('N', this.resolve);
@@ -79,6 +84,10 @@ export class Annotation {
   private hasFlag(flags: number): boolean {
     return ((this.dict.getNumber('F', this.resolve)?.value ?? 0) & flags) !== 0;
   }
+}
+
+export function isComment({ subtype }: Annotation): boolean {
+  return !['Link', 'Popup', 'Widget'].includes(subtype);
 }
 
 export function annotationsOf(page: PdfDict, resolve: Resolve): Annotation[] {

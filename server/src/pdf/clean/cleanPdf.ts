@@ -2,7 +2,11 @@ import { PDF } from '@libpdf/core';
 
 import { damaged, PdfRefusal } from '../refusal';
 import { allAnnotations } from './annotations';
-import { dropHiddenParts, hasAttachments } from './dropHiddenParts';
+import {
+  dropHiddenParts,
+  hasAttachments,
+  hasPopUpNotes,
+} from './dropHiddenParts';
 import { flattenAnnotations } from './flattenAnnotations';
 import { findEmptyFormFields, hasDigitalSignature } from './formFields';
 import { inspectPdf } from './inspectPdf';
@@ -30,6 +34,7 @@ export async function cleanPdf(bytes: Uint8Array): Promise<WorkingPdf> {
     formFields: findEmptyFormFields(pdf),
     wasSigned: hasDigitalSignature(pdf),
     hadAttachments: hasAttachments(pdf),
+    hadPopUpNotes: hasPopUpNotes(pdf),
   };
   normalisePages(pdf);
   drawMissingAppearances(pdf);

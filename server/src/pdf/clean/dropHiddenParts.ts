@@ -1,7 +1,7 @@
 import { type PDF, PdfDict, type PdfObject } from '@libpdf/core';
 
 import { replaceEverywhere, type Resolve, resolverOf } from '../objects';
-import { allAnnotations } from './annotations';
+import { allAnnotations, isComment } from './annotations';
 
 const CATALOG_ENTRIES = [
   'AcroForm',
@@ -35,6 +35,16 @@ export function hasAttachments(pdf: PDF): boolean {
     pdf.getAttachments().size > 0 ||
     allAnnotations(pdf).some(({ subtype }) => subtype === 'FileAttachment')
   );
+}
+
+/** Whether any comment has words that show only when it is opened. */
+export function hasPopUpNotes(pdf: PDF): boolean {
+  return allAnnotations(pdf)
+    .filter(isComment)
+    .some(
+      comment =>
+        comment.subtype !== 'FreeText' && comment.text('Contents') !== '',
+    );
 }
 
 /** Drops what a signer would not see: scripts, attachments and the old form. */

@@ -1,6 +1,7 @@
 import {
   type PDF,
   PdfArray,
+  PdfDict,
   type PDFPage,
   PdfName,
   type PdfStream,
@@ -10,7 +11,7 @@ import { randomBytes } from 'node:crypto';
 import { childDict, numbersOf, rectOf, refTo, resolverOf } from '../objects';
 import { rotationMatrix, transformRect } from '../pageFrame';
 import { addStream } from '../seal/pdfObjects';
-import { type Annotation, annotationsOf } from './annotations';
+import { type Annotation, annotationsOf, isComment } from './annotations';
 
 /**
  * Makes answers and comments part of the page, and keeps only the links.
@@ -20,14 +21,15 @@ import { type Annotation, annotationsOf } from './annotations';
 export function flattenAnnotations(pdf: PDF): void {
   for (const page of pdf.getPages()) {
     const annotations = annotationsOf(page.dict, resolverOf(pdf));
-    const operators = annotations
-      .filter(({ subtype }) => subtype !== 'Link' && subtype !== 'Popup')
+    const fields = annotations.filter(({ subtype }) => subtype === 'Widget');
+    // Viewers draw form fields over everything else.
+    const operators = [...annotations.filter(isComment), ...fields]
       .filter(annotation => annotation.isShown)
-      // Viewers draw form fields over everything else.
-      .sort((a, b) => +(a.subtype === 'Widget') - +(b.subtype === 'Widget'))
       .flatMap(annotation => paint(pdf, page, annotation));
     if (operators.length > 0) {
-      page.dict.getArray('Contents')?.push(addStream(pdf, operators.join('')));
+      page.dict
+        .getArray('Contents', resolverOf(pdf))
+        ?.push(addStream(pdf, operators.join('')));
     }
 
     const links = annotations.filter(({ subtype }) => subtype === 'Link');
@@ -40,7 +42,7 @@ export function flattenAnnotations(pdf: PDF): void {
 }
 
 function paint(pdf: PDF, page: PDFPage, annotation: Annotation): string[] {
-  const { appearance, resolve } = annotation;
+  const { appearance, blendMode, resolve } = annotation;
   if (!appearance) {
     return [];
   }
@@ -54,10 +56,17 @@ function paint(pdf: PDF, page: PDFPage, annotation: Annotation): string[] {
   const resources = childDict(page.dict, 'Resources', resolve);
   childDict(resources, 'XObject', resolve).set(name, refTo(pdf, appearance));
 
-  const moves = matrices.map(
-    matrix => `${matrix.map(number => +number.toFixed(6)).join(' ')} cm`,
+  const setup = matrices.map(
+    matrix => `${matrix.map(number => number.toFixed(6)).join(' ')} cm`,
   );
-  return [`q ${moves.join(' ')} /${name} Do Q\n`];
+  if (blendMode) {
+    // As a group it blends as a whole, whatever modes it sets inside.
+    appearance.set('Group', PdfDict.of({ S: PdfName.of('Transparency') }));
+    const state = PdfDict.of({ BM: PdfName.of(blendMode) });
+    childDict(resources, 'ExtGState', resolve).set(name, state);
+    setup.push(`/${name} gs`);
+  }
+  return [`q ${setup.join(' ')} /${name} Do Q\n`];
 }
 
 /** Fits an appearance to its annotation's rectangle (ISO 32000, 12.5.5). */

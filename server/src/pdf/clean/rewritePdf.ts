@@ -1,4 +1,11 @@
-import { pdfium, wasm, withDocument, withMemory, withPage } from '../pdfium';
+import {
+  pdfium,
+  readFloats,
+  wasm,
+  withDocument,
+  withMemory,
+  withPage,
+} from '../pdfium';
 import { damaged } from '../refusal';
 
 const REMOVE_SECURITY = 3;
@@ -53,10 +60,37 @@ function drawMissingMarkup(page: number): void {
       Object.values(MARKUP_SUBTYPES).includes(subtype) &&
       !pdfium.FPDFAnnot_HasKey(annotation, 'AP')
     ) {
+      fitToMarkedText(annotation);
       pdfium.EPDFAnnot_GenerateAppearance(annotation);
     }
     pdfium.FPDFPage_CloseAnnot(annotation);
   }
+}
+
+/** Viewers go by the corners of the marked text, so a rectangle may be anywhere. */
+function fitToMarkedText(annotation: number): void {
+  const corners = Array.from(
+    { length: pdfium.FPDFAnnot_CountAttachmentPoints(annotation) },
+    (_, line) =>
+      readFloats(8, out =>
+        pdfium.FPDFAnnot_GetAttachmentPoints(annotation, line, out),
+      ),
+  ).flat();
+  if (corners.length === 0) {
+    return;
+  }
+  const xs = corners.filter((_, index) => index % 2 === 0);
+  const ys = corners.filter((_, index) => index % 2 === 1);
+  const rect = Float32Array.of(
+    Math.min(...xs),
+    Math.max(...ys),
+    Math.max(...xs),
+    Math.min(...ys),
+  );
+  withMemory(rect.byteLength, pointer => {
+    wasm.HEAPU8.set(new Uint8Array(rect.buffer), pointer);
+    pdfium.FPDFAnnot_SetRect(annotation, pointer);
+  });
 }
 
 function save(document: number): Uint8Array {

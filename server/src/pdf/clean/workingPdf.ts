@@ -19,9 +19,10 @@ export interface WorkingPdf {
   pdf: Uint8Array;
   pages: PageSize[];
   formFields: EmptyFormField[];
-  /** Only an uploaded PDF can have had either. */
+  /** Only an uploaded PDF can have had any of these. */
   wasSigned?: boolean;
   hadAttachments?: boolean;
+  hadPopUpNotes?: boolean;
 }
 
 /** Without libpdf's title "Untitled", which viewers would show in place of the file's name. */
