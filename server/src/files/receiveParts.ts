@@ -57,7 +57,9 @@ async function saveParts(
     const path = partPath(folder, received.length);
     const { size, sha256 } = await save(file, path, room);
     room -= size;
-    received.push({ name: fileNameSchema.parse(filename), path, size, sha256 });
+    // Browsers write a quotation mark in a file's name as %22.
+    const name = fileNameSchema.parse(filename).replaceAll('%22', '"');
+    received.push({ name, path, size, sha256 });
   }
   return received;
 }

@@ -151,10 +151,16 @@ describe('the certificate', () => {
     expect((await wordsIn(pdf)).match(/Signature, drawn/g)).toHaveLength(8);
   });
 
-  it('writes out a character that no font has', async () => {
+  it('draws an emoji', async () => {
     const { pdf } = await sealDocumentWith(server, { title: 'Lease 🏠' });
 
-    expect(await wordsIn(pdf)).toContain('Lease [U+1F3E0]');
+    expect(await wordsIn(pdf)).toContain('Lease 🏠');
+  });
+
+  it('writes out a character that no font has', async () => {
+    const { pdf } = await sealDocumentWith(server, { title: 'Lease ᚠ' });
+
+    expect(await wordsIn(pdf)).toContain('Lease [U+16A0]');
   });
 
   it('takes the longest names, whatever they are made of', async () => {

@@ -2,7 +2,7 @@ import bidiFactory from 'bidi-js';
 
 import { readsRightToLeft, type Run, shapeRun } from './shapeRun';
 import { LETTER, splitIntoWords } from './splitText';
-import { canDraw, fontsToTry, typefaceOf } from './typefaces';
+import { canDraw, EMOJI_FONT, fontsToTry, typefaceOf } from './typefaces';
 
 /** What stays on one line where it can. Its runs are in reading order. */
 export interface Word {
@@ -28,11 +28,14 @@ export function shapeText(text: string, font: string): Paragraph[] {
   return paragraphsOf(text).map(paragraph =>
     PLAIN_ASCII.test(paragraph)
       ? shapeAscii(paragraph, font)
-      : shapeAnyScript(paragraph, fontsToTry(font, text)),
+      : shapeAnyScript(paragraph, [...fontsToTry(font, text), EMOJI_FONT]),
   );
 }
 
-/** The letters of a text that no font has. */
+/**
+ * The letters that cannot go into a field. Emoji are among them: we have only
+ * line drawings, which are not the pictures that a signer saw.
+ */
 export function unprintableLetters(text: string, font: string): string[] {
   const fonts = fontsToTry(font, text);
   const letters = paragraphsOf(text).flatMap(line => line.match(LETTER) ?? []);

@@ -50,6 +50,10 @@ const CHINESE = notoSans('SC');
 const JAPANESE = notoSans('JP');
 const KOREAN = notoSans('KR');
 
+export const EMOJI_FONT = packages.resolve(
+  '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
+);
+
 /** The three draw the same character differently. Kana or Hangul tells which. */
 function eastAsianFonts(text: string): string[] {
   if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text)) {
