@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
 
@@ -52,6 +53,13 @@ it.each([
   expect(await look(await upload(owner, await image.toBuffer()))).toBe(
     'wide, top left',
   );
+});
+
+it('makes a page of a HEIC', async () => {
+  // sharp cannot write this format, so ImageMagick made the file.
+  const heic = await readFile(new URL('support/marked.heic', import.meta.url));
+
+  expect(await look(await upload(owner, heic))).toBe('wide, top left');
 });
 
 it.each([
