@@ -36,7 +36,7 @@ describe.each([
 
   it('on the pad and among the fields', async () => {
     const signer = await visitEveryField(screen);
-    await signer.tap('Agree and start', 'Sign here');
+    await signer.tap('Agree and continue', 'Sign here');
     await check(signer, 'Draw your signature here');
     await signer.tap('Type');
     await check(signer, 'Your name');
@@ -48,10 +48,10 @@ describe.each([
     const tenant = aRecipient({ authType: 'email_otp' });
     const { link } = await site.send({ recipients: [tenant] });
     const signer = await site.visit(link, screen);
-    await signer.tap('Send code');
+    await signer.tap('Send the code');
     await check(signer, 'Check your email');
     const { code } = await site.server.inbox.next(tenant.email, /code/);
-    await signer.type('Six-digit code', code);
+    await signer.type('6-digit code', code);
     await signer.agreeAndSign();
     await signer.tap('Finish');
     await check(signer, 'Download sealed copy');
@@ -79,7 +79,12 @@ it('can be signed with the keyboard alone', async () => {
     }
   }
 
-  await tabToAndPress('Agree and start', 'Sign here', 'Type', 'Adopt and sign');
+  await tabToAndPress(
+    'Agree and continue',
+    'Sign here',
+    'Type',
+    'Adopt and sign',
+  );
   await tabToAndPress('Initial here', 'Type', 'Adopt and initial');
   await keyboard.type('1450\n');
   await keyboard.type('12');

@@ -40,20 +40,20 @@ describe.each(SCREENS)('on a %s', (_name, screen) => {
 
   it('an emailed code opens the document', async () => {
     const { signer, email } = await visitAs({ authType: 'email_otp' }, screen);
-    await signer.tap('Send code');
+    await signer.tap('Send the code');
     const { code } = await site.server.inbox.next(email, /code/);
 
-    await signer.type('Six-digit code', code);
+    await signer.type('6-digit code', code);
 
     await signer.sees(FIRST_CLAUSE);
   });
 
   it('a texted code opens the document, even pasted with spaces', async () => {
     const { signer, phone } = await visitAs(bySms(), screen);
-    await signer.tap('Send code');
+    await signer.tap('Send the code');
     const { code } = await site.server.sms.next(phone);
 
-    await signer.type('Six-digit code', code.replace(/.../, ' $& '));
+    await signer.type('6-digit code', code.replace(/.../, ' $& '));
 
     await signer.sees(FIRST_CLAUSE);
   });
@@ -69,11 +69,11 @@ it('says that an access code is wrong', async () => {
 
 it('still takes the code after the phone has reloaded the page', async () => {
   const { signer, phone } = await visitAs(bySms());
-  await signer.tap('Send code');
+  await signer.tap('Send the code');
   await signer.sees('Send a new code in');
 
   await signer.page.reload();
-  await signer.type('Six-digit code', (await site.server.sms.next(phone)).code);
+  await signer.type('6-digit code', (await site.server.sms.next(phone)).code);
 
   await signer.sees(FIRST_CLAUSE);
 });
@@ -81,7 +81,7 @@ it('still takes the code after the phone has reloaded the page', async () => {
 it('asks for no second code after a reload', async () => {
   const { signer } = await visitAs(ACCESS_CODE);
   await giveAccessCode(signer);
-  await signer.sees('Agree and start');
+  await signer.sees('Agree and continue');
 
   await signer.page.reload();
 

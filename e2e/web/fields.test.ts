@@ -131,7 +131,7 @@ describe('the pad', () => {
 
   it('undoes the last stroke only', async () => {
     const { signer, finish } = await visitWith(oneSignature);
-    await signer.tap('Agree and start', 'Sign here');
+    await signer.tap('Agree and continue', 'Sign here');
     await signer.draw();
     await signer.draw();
 
@@ -143,7 +143,7 @@ describe('the pad', () => {
 
   it('keeps the strokes when the phone is turned', async () => {
     const { signer } = await visitWith(oneSignature);
-    await signer.tap('Agree and start', 'Sign here');
+    await signer.tap('Agree and continue', 'Sign here');
     await signer.draw();
     const ink = () => signer.pad.locator('path').getAttribute('d');
     const upright = await ink();
@@ -156,7 +156,7 @@ describe('the pad', () => {
 
   it('follows a finger all the way, without scrolling', async () => {
     const { signer, finish } = await visitWith(oneSignature);
-    await signer.tap('Agree and start', 'Sign here');
+    await signer.tap('Agree and continue', 'Sign here');
     const { x, y } = await signer.pad.boundingBox();
 
     await signer.touch(

@@ -33,7 +33,7 @@ describe('before consent', () => {
 
   it('the page loads at most 110 KB of script', async () => {
     const reader = await site.visit((await site.send()).link);
-    await reader.sees('Agree and start');
+    await reader.sees('Agree and continue');
 
     const bytes = await scriptBytesOf(reader.page);
 
@@ -71,7 +71,7 @@ describe('before consent', () => {
 
   it('a pinch enlarges the pages and leaves the buttons alone', async () => {
     const reader = await site.visit((await site.send()).link);
-    await reader.sees('Agree and start');
+    await reader.sees('Agree and continue');
     const fitted = await widthOf(imageOf(reader, 1));
 
     await reader.touch(
@@ -138,7 +138,7 @@ describe('in 500 pages', () => {
   it('the first field comes into view, at a size that can be read', async () => {
     const signer = await visit();
 
-    await signer.tap('Agree and start');
+    await signer.tap('Agree and continue');
 
     await signer.hasInView(signer.button('Signature: required'));
     const pixelsPerPoint = (await widthOf(imageOf(signer, 360))) / 612;
@@ -147,7 +147,7 @@ describe('in 500 pages', () => {
 
   it('turning the phone keeps the place', async () => {
     const signer = await visit();
-    await signer.tap('Agree and start');
+    await signer.tap('Agree and continue');
     await imageOf(signer, 360).waitFor();
 
     await signer.page.setViewportSize({ width: 640, height: 320 });

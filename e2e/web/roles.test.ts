@@ -17,7 +17,7 @@ describe.each(SCREENS)('on a %s', (_name, screen) => {
     const { id, link } = await site.send();
     const signer = await site.visit(link, screen);
 
-    await signer.tap('Agree and start', 'Signature: required');
+    await signer.tap('Agree and continue', 'Signature: required');
     await signer.draw();
     await signer.tap('Adopt and sign', 'Finish');
 
@@ -43,7 +43,7 @@ describe.each(SCREENS)('on a %s', (_name, screen) => {
     const { id, link } = await site.send({ recipients });
     const reviewer = await site.visit(link, screen);
 
-    await reviewer.tap('e-signature disclosure', 'Agree and start');
+    await reviewer.tap('e-signature disclosure', 'Agree and continue');
     await reviewer.tap('Approve', 'Approve document');
 
     await reviewer.sees('Others still have to finish');

@@ -80,7 +80,12 @@ export class Visitor {
 
   /** Consents, and signs the first field with the name as it is offered. */
   agreeAndSign() {
-    return this.tap('Agree and start', 'Sign here', 'Type', 'Adopt and sign');
+    return this.tap(
+      'Agree and continue',
+      'Sign here',
+      'Type',
+      'Adopt and sign',
+    );
   }
 
   async download(buttonName: string) {

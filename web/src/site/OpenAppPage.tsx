@@ -10,7 +10,7 @@ interface Landing {
   otherwise: string;
 }
 
-const USE_THE_CODE = 'type the six-digit code from the same email';
+const USE_THE_CODE = 'type the 6-digit code from the same email';
 
 const LANDINGS: Partial<Record<string, Landing>> = {
   'sign-in': { title: 'Sign in to Paraph', otherwise: USE_THE_CODE },

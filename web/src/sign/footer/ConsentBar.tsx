@@ -21,7 +21,8 @@ export function ConsentBar({
       <Banner message={consent.error} />
       <div className='decision'>
         <p className='muted'>
-          To go on, agree to use electronic records and signatures. See the{' '}
+          By continuing, you agree to use electronic records and signatures. See
+          the{' '}
           <button type='button' className='link' onClick={onReadDisclosure}>
             e-signature disclosure
           </button>
@@ -32,7 +33,7 @@ export function ConsentBar({
             Decline
           </Button>
           <Button busy={consent.busy} onClick={() => consent.run()}>
-            Agree and start
+            Agree and continue
           </Button>
         </div>
       </div>

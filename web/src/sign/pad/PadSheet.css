@@ -20,14 +20,17 @@
 .pad-methods button {
   flex: 1;
   min-height: 44px;
+  border: 4px solid var(--subtle);
   border-radius: inherit;
+  color: var(--muted);
   font-size: var(--text-14);
   font-weight: 700;
 }
 
 .pad-methods [aria-pressed='true'] {
-  background: var(--ink);
-  color: var(--surface);
+  box-shadow: inset 0 0 0 1px var(--line);
+  background: var(--surface);
+  color: var(--ink);
 }
 
 .pad-adopt p {

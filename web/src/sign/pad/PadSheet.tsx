@@ -42,10 +42,7 @@ export function PadSheet({
   const text = typed.text.trim();
 
   return (
-    <Sheet
-      title={`Add your ${kind}`}
-      closesOnBackdrop={false}
-      onClose={onClose}>
+    <Sheet title={`Your ${kind}`} closesOnBackdrop={false} onClose={onClose}>
       <form
         className='pad'
         onSubmit={event => {

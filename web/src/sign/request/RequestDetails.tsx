@@ -15,7 +15,7 @@ import './request.css';
 const ROLES: Record<RecipientRole, string> = {
   signer: 'Signer',
   reviewer: 'Reviewer',
-  in_person: 'Signs in person',
+  in_person: 'In person',
 };
 
 interface Standing {

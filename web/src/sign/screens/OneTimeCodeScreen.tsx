@@ -48,16 +48,15 @@ export function OneTimeCodeScreen({
     return (
       <GatePage
         link={link}
-        title='Get a code to open this'
+        title='This document needs a code'
         lead={
           <>
-            We will {bySms ? 'text' : 'email'} a six-digit code to {destination}
-            .
+            We will {bySms ? 'text' : 'email'} a 6-digit code to {destination}.
           </>
         }>
         <Banner message={send.error} />
         <Button busy={send.busy} onClick={() => send.run()}>
-          Send code
+          Send the code
         </Button>
       </GatePage>
     );
@@ -74,7 +73,7 @@ export function OneTimeCodeScreen({
         </>
       }>
       <div className='stack'>
-        <Labelled label='Six-digit code' error={open.error}>
+        <Labelled label='6-digit code' error={open.error}>
           {control => (
             <CodeInput {...control} autoFocus value={code} onCode={enter} />
           )}

@@ -21,7 +21,7 @@ export function DisclosureSheet({
   return (
     <Sheet
       title='E-signature disclosure'
-      footer={onAgree && <Button onClick={onAgree}>Agree and start</Button>}
+      footer={onAgree && <Button onClick={onAgree}>Agree and continue</Button>}
       onClose={onClose}>
       <div className='stack'>
         {disclosureSections(DISCLOSURE.text).map(({ heading, body }) => (
