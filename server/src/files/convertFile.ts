@@ -12,6 +12,7 @@ import {
   makeWorkingPdf,
   type ReadUpload,
 } from './makeWorkingPdf';
+import { inOwnersLane } from './ownersLane';
 
 // A conversion holds its file in memory, so only a few run at a time. Office
 // files, which may wait long for LibreOffice, must not hold up the others.
@@ -26,10 +27,10 @@ export async function convertFile(
     services.storage.read(uploadKey(file.id, index)),
 ): Promise<FileUpdate> {
   const lane = file.kind === 'office' ? officeLane : mainLane;
+  const convert = async (): Promise<FileUpdate> =>
+    store(services, file, await makeWorkingPdf(services, file, readUpload));
   try {
-    return await lane(async () =>
-      store(services, file, await makeWorkingPdf(services, file, readUpload)),
-    );
+    return await inOwnersLane(file, () => lane(convert));
   } catch (error) {
     if (error instanceof PdfRefusal) {
       return { status: 'failed', error: error.message };

@@ -17,7 +17,6 @@ export const REPLY_COLUMNS = [
 
 export async function insertFile(
   { db, clock }: Services,
-  ownerId: string,
   file: FileSource,
 ): Promise<void> {
   const now = clock.now();
@@ -25,7 +24,6 @@ export async function insertFile(
     .insertInto('files')
     .values({
       ...file,
-      ownerId,
       status: 'processing',
       uploads: JSON.stringify(file.uploads),
       warnings: JSON.stringify(file.warnings),

@@ -11,7 +11,7 @@ const IMAGES_TIMEOUT_MS = 180_000;
 /** What a file is made from. */
 export type FileSource = Pick<
   FileRow,
-  'id' | 'name' | 'kind' | 'uploads' | 'partIds' | 'warnings'
+  'id' | 'ownerId' | 'name' | 'kind' | 'uploads' | 'partIds' | 'warnings'
 >;
 
 export type ReadUpload = (index: number) => Promise<Uint8Array>;

@@ -32,12 +32,13 @@ export async function mergeFiles(
 
   const merged: FileSource = {
     id: randomUUID(),
+    ownerId,
     kind: 'merged',
     name: files[0]?.name ?? '',
     uploads: files.flatMap(file => file.uploads),
     partIds,
     warnings: [...new Set(files.flatMap(file => file.warnings))],
   };
-  await insertFile(services, ownerId, merged);
+  await insertFile(services, merged);
   return followConversion(services, merged.id, convertFile(services, merged));
 }

@@ -3,6 +3,7 @@ import type { Suggestion } from '@paraph/domain/schemas/files';
 import { assignParties, type FieldGroup } from '../pdf/suggest/parties';
 import type { Services } from '../platform/services';
 import { ownReadyFile } from './fileRows';
+import { inOwnersLane } from './ownersLane';
 import { readWorkingPdf } from './readWorkingPdf';
 
 // Short tasks, one after the other, let the editor's pages pass in between.
@@ -26,13 +27,10 @@ export async function suggestFields(
   const groups: FieldGroup[] = [];
   for (let done = 0; done < file.pages.length; done += PAGES_PER_TASK) {
     const lastPage = Math.min(done + PAGES_PER_TASK, file.pages.length);
-    groups.push(
-      ...(await pdf.run('findFieldGroups', {
-        ...input,
-        firstPage: done + 1,
-        lastPage,
-      })),
+    const found = await inOwnersLane(file, () =>
+      pdf.run('findFieldGroups', { ...input, firstPage: done + 1, lastPage }),
     );
+    groups.push(...found);
   }
   const suggestions = assignParties(groups);
 

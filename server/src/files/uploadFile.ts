@@ -31,13 +31,13 @@ export async function uploadFile(
   const folder = await mkdtemp(join(tmpdir(), 'paraph-upload-'));
   let conversion: Promise<FileUpdate> | undefined;
   try {
-    const file = await describeFile(await receiveInto(folder), turns);
+    const file = await describeFile(ownerId, await receiveInto(folder), turns);
     conversion = convertFile(services, file, index =>
       readFile(partPath(folder, index)),
     );
 
     // The row comes first, so that the clean-up job finds whatever a crash leaves.
-    await insertFile(services, ownerId, file);
+    await insertFile(services, file);
     await storeUploads(services, file, folder);
     return await followConversion(services, file.id, conversion);
   } finally {
@@ -51,12 +51,14 @@ export async function uploadFile(
 }
 
 async function describeFile(
+  ownerId: string,
   parts: ReceivedPart[],
   turns: number[],
 ): Promise<FileSource> {
   const id = randomUUID();
   return {
     id,
+    ownerId,
     kind: await detectKind(parts),
     name: parts[0]?.name ?? '',
     uploads: parts.map(({ name, sha256 }, index) => ({

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { fileFolder } from '../files/fileKeys';
+import { inOwnersLane } from '../files/ownersLane';
 import { readWorkingPdf } from '../files/readWorkingPdf';
 import type { ReadyFile } from '../files/readyFile';
 import type { PageInput } from '../pdf/pages/renderPage';
@@ -19,7 +20,7 @@ const lanes = new LRUCache<string, LimitFunction>({
 
 /** A page of a file that the caller is already known to be allowed to see. */
 export interface FilePage {
-  file: Pick<ReadyFile, 'id' | 'workingKey' | 'pages'>;
+  file: Pick<ReadyFile, 'id' | 'ownerId' | 'workingKey' | 'pages'>;
   page: number;
 }
 
@@ -66,10 +67,12 @@ async function makeOnce(
     return storage.read(key);
   }
   const inLane = lanes.memo(file.id);
-  const made = await inLane(async () => {
-    const pdf = await readWorkingPdf(storage, file.workingKey);
-    return Buffer.from(await make({ pdf, page }));
-  });
+  const made = await inLane(() =>
+    inOwnersLane(file, async () => {
+      const pdf = await readWorkingPdf(storage, file.workingKey);
+      return Buffer.from(await make({ pdf, page }));
+    }),
+  );
   await storage.write(key, made);
   return made;
 }

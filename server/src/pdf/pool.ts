@@ -17,7 +17,7 @@ import { withWatchdog } from './watchdog';
 
 // Two at least, so that a hung task holds up no other. Three at most, because
 // each thread has its own copy of the PDF libraries.
-const MAX_THREADS = availableParallelism() > 2 ? 3 : 2;
+export const MAX_THREADS = availableParallelism() > 2 ? 3 : 2;
 const SPARE_THREAD_IDLE_MS = 15_000;
 // WebAssembly memory is given back only when its thread ends.
 const MAX_KEPT_WASM_BYTES = 140 * 1024 * 1024;
