@@ -5,6 +5,7 @@ import { Caption } from './Caption';
 import { Text } from './Text';
 
 interface HeroCardProps {
+  picture?: ReactNode;
   eyebrow: string;
   headline: string;
   body?: string;
@@ -12,6 +13,7 @@ interface HeroCardProps {
 }
 
 export function HeroCard({
+  picture,
   eyebrow,
   headline,
   body,
@@ -19,6 +21,7 @@ export function HeroCard({
 }: HeroCardProps): ReactNode {
   return (
     <View className='gap-4 rounded-xl bg-surface p-5'>
+      {picture}
       <View className='gap-1.5'>
         <Caption>{eyebrow}</Caption>
         <Text size={26} weight='bold' numberOfLines={3}>

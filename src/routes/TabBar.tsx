@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { TAB_ROLE } from '../components/tabRole';
@@ -9,6 +9,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useDashboardQuery } from '../reducers/dashboardApi';
 import type { TabParams } from './types';
+import { clsx } from 'clsx';
 
 type TabName = keyof TabParams;
 
@@ -21,6 +22,8 @@ const ICONS: Record<TabName, { idle: IconName; active: IconName }> = {
 };
 
 const MAX_BADGE = 99;
+// On a narrower screen, the longest label needs more than its fifth.
+const EVEN_TABS_WIDTH = 360;
 
 interface TabButtonProps {
   name: TabName;
@@ -36,6 +39,7 @@ function TabButton({
   onPress,
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation('core');
+  const { width } = useWindowDimensions();
   const label = t(`tabs.${name}`);
   const colour = isActive ? 'ink' : 'muted';
 
@@ -48,7 +52,10 @@ function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className='grow items-center pb-1.5 pt-2'>
+      className={clsx(
+        'items-center pb-1.5 pt-2',
+        width < EVEN_TABS_WIDTH ? 'grow' : 'flex-1',
+      )}>
       <View>
         <Icon
           name={ICONS[name][isActive ? 'active' : 'idle']}

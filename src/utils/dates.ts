@@ -5,14 +5,15 @@ import { i18n } from '../i18n';
 
 // The month is a word, so that a date reads the same in every country.
 
-/** "7 Jan 2027", in the phone's time zone. */
+/** "Jan 7, 2027", in the phone's time zone. */
 export function formatDate(time: Instant): string {
-  return moment(time).format('D MMM YYYY');
+  return moment(time).format('ll');
 }
 
-/** "7 Jan 2027, 2:05 PM", in the phone's time zone. */
+/** "Jan 7, 2027 at 2:05 PM", in the phone's time zone. */
 export function formatDateTime(time: Instant): string {
-  return moment(time).format('D MMM YYYY, LT');
+  // The no-break space keeps "PM" from landing on a line of its own.
+  return moment(time).format('ll [at] h:mm\u00a0A');
 }
 
 /** "Just now" or "3 hours ago"; after a week, the date. */

@@ -1,4 +1,4 @@
-import { hasFinished } from '@paraph/domain/rules/signingOrder';
+import { hasFinished, isAwaited } from '@paraph/domain/rules/signingOrder';
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 import type { DocumentFilter } from '@paraph/domain/schemas/lists';
 import { useNavigation } from '@react-navigation/native';
@@ -17,7 +17,7 @@ import { ListCard } from '../ListCard';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { STANDING_LOOKS, standingOf } from './standing';
-import { counterpartsOf, titleOf } from './wording';
+import { counterpartsOf, namesOf, titleOf } from './wording';
 
 type Sort = DocumentFilter['sort'];
 
@@ -57,7 +57,11 @@ export const DocumentCard = memo(function DocumentCard({
   );
 
   const { tone, icon } = STANDING_LOOKS[standing];
-  const counterparts = counterpartsOf(document);
+  const awaited = document.recipients.filter(isAwaited);
+  const counterparts =
+    standing === 'in_progress' && document.viewer.isOwner
+      ? t('parties.awaited', { names: namesOf(awaited) })
+      : counterpartsOf(document);
   const date = dateLine(document, sort);
   const status = t(`standing.${standing}`);
   const done = document.recipients.filter(hasFinished).length;
@@ -67,6 +71,8 @@ export const DocumentCard = memo(function DocumentCard({
     standing === 'expired'
       ? []
       : document.attention.map(reason => t(`attention.${reason}`, { when }));
+  // A warning already says that the request is open.
+  const showsStatus = standing !== 'in_progress' || warnings.length === 0;
 
   const open = (): void => {
     // Only the draft's own screens know what the server has not heard yet.
@@ -84,19 +90,21 @@ export const DocumentCard = memo(function DocumentCard({
       subtitle={counterparts}
       hint={[status, ...warnings, counterparts, date].join('. ')}
       onPress={open}>
-      <Pill
-        tone={tone}
-        label={
-          standing === 'in_progress' && total > 1
-            ? t('progress', { status, done, total })
-            : status
-        }
-      />
+      {showsStatus && (
+        <Pill
+          tone={tone}
+          label={
+            standing === 'in_progress' && total > 1
+              ? t('progress', { status, done, total })
+              : status
+          }
+        />
+      )}
       {warnings.map(warning => (
         <Pill key={warning} tone='danger' label={warning} />
       ))}
       {standing === 'draft' && <SyncBadge draftId={document.id} />}
-      <Text size={12} colour='muted'>
+      <Text size={12} colour='muted' className='grow text-right'>
         {date}
       </Text>
     </ListCard>

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Pill } from '../Pill';
 import { useSyncLook } from './useSyncLook';
+import { selectSyncState } from '../../reducers/drafts/selectors';
+import { useAppSelector } from '../../reducers/hooks';
 
+/** Shows only while the server lacks something of the draft. */
 export function SyncBadge({ draftId }: { draftId: string }): ReactNode {
-  return <Pill {...useSyncLook(draftId)} />;
+  const look = useSyncLook(draftId);
+  const syncState = useAppSelector(state => selectSyncState(state, draftId));
+  return syncState !== 'synced' && <Pill {...look} />;
 }

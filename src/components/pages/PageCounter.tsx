@@ -41,12 +41,16 @@ export function PageCounter({ viewer }: { viewer: PageViewer }): ReactNode {
         }
         onPress={() => (total > 1 ? setAsking(true) : showPage(1))}
         className='absolute right-0 top-0 justify-center px-2'>
-        <View className='flex-row items-center gap-0.5 rounded-full border border-line bg-surface px-2.5 py-1'>
-          <Text size={12} weight='semibold' maxFontSizeMultiplier={1.5}>
+        <View className='flex-row items-center gap-0.5 rounded-full bg-pen px-2.5 py-1'>
+          <Text
+            size={12}
+            weight='semibold'
+            colour='paper'
+            maxFontSizeMultiplier={1.5}>
             {position}
           </Text>
           {total > 1 && (
-            <Icon name='unfold-more-horizontal' size={14} colour='muted' />
+            <Icon name='unfold-more-horizontal' size={14} colour='paper' />
           )}
         </View>
       </Touchable>

@@ -13,6 +13,14 @@ export function pagePdfUrl(basePath: string, page: number): string {
   return `${basePath}/pages/${page}/pdf`;
 }
 
+export function pageImageUrl(
+  basePath: string,
+  page: number,
+  pixels: number,
+): string {
+  return `${basePath}/pages/${page}/image?width=${pixels}`;
+}
+
 export function thumbnailUrl(basePath: string, page: number): string {
-  return `${basePath}/pages/${page}/image?width=${THUMBNAIL_PIXELS}`;
+  return pageImageUrl(basePath, page, THUMBNAIL_PIXELS);
 }

@@ -20,8 +20,8 @@ import { Text } from '../Text';
 
 // Strokes are kept in these units at any size, so turning the phone keeps them.
 const PAD = { width: 350, height: 175 };
-const BASELINE = 'M24 135H326';
-const MAX_SHARE_OF_SCREEN_HEIGHT = 0.45;
+const CROSS_AND_LINE = 'M24 116l10 10m0-10l-10 10M24 135H326';
+const MAX_SHARE_OF_SCREEN_HEIGHT = 0.62;
 
 // Only the stroke under the finger is smoothed again as it grows.
 const StrokePath = memo(function StrokePath({
@@ -52,6 +52,7 @@ export function DrawingPad({ strokes, onChange }: DrawingPadProps): ReactNode {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(PAD.width);
   const aspectRatio = PAD.width / PAD.height;
+  const maxWidth = screen.height * MAX_SHARE_OF_SCREEN_HEIGHT * aspectRatio;
 
   const pen = useMemo(() => {
     const scale = PAD.width / width;
@@ -79,7 +80,7 @@ export function DrawingPad({ strokes, onChange }: DrawingPadProps): ReactNode {
   }, [onChange, width]);
 
   return (
-    <View className='items-center'>
+    <View className='w-full self-center' style={{ maxWidth }}>
       <GestureDetector gesture={pen}>
         <View
           accessible
@@ -88,39 +89,49 @@ export function DrawingPad({ strokes, onChange }: DrawingPadProps): ReactNode {
           accessibilityHint={t('pad.drawingHint')}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           className='w-full overflow-hidden rounded-md border border-line bg-paper'
-          style={{
-            aspectRatio,
-            maxWidth: screen.height * MAX_SHARE_OF_SCREEN_HEIGHT * aspectRatio,
-          }}>
+          style={{ aspectRatio }}>
           <Svg
             pointerEvents='none'
             width='100%'
             height='100%'
             viewBox={`0 0 ${PAD.width} ${PAD.height}`}>
-            <Path d={BASELINE} stroke={colours.accent} strokeWidth={1.5} />
+            <Path
+              d={CROSS_AND_LINE}
+              stroke={colours.accent}
+              strokeWidth={1.5}
+            />
             {strokes.map((stroke, index) => (
               <StrokePath key={index} stroke={stroke} />
             ))}
           </Svg>
         </View>
       </GestureDetector>
-      <View className='w-full flex-row items-center'>
-        <Text size={12} colour='muted' className='flex-1'>
-          {t('pad.drawPrompt')}
-        </Text>
-        <IconButton
-          icon='undo'
-          label={t('pad.undo')}
-          disabled={strokes.length === 0}
-          onPress={() => onChange(all => all.slice(0, -1))}
-        />
-        <IconButton
-          icon='eraser'
-          label={t('pad.clear')}
-          disabled={strokes.length === 0}
-          onPress={() => onChange(() => [])}
-        />
-      </View>
+    </View>
+  );
+}
+
+export function DrawingTools({
+  strokes,
+  onChange,
+}: DrawingPadProps): ReactNode {
+  const { t } = useTranslation('signatures');
+  return (
+    <View className='flex-row items-center'>
+      <Text size={12} colour='muted' className='flex-1'>
+        {t('pad.drawPrompt')}
+      </Text>
+      <IconButton
+        icon='undo'
+        label={t('pad.undo')}
+        disabled={strokes.length === 0}
+        onPress={() => onChange(all => all.slice(0, -1))}
+      />
+      <IconButton
+        icon='eraser'
+        label={t('pad.clear')}
+        disabled={strokes.length === 0}
+        onPress={() => onChange(() => [])}
+      />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useLogInMutation } from '../../reducers/accountApi';
 import { useAppSelector } from '../../reducers/hooks';
 import type { ScreenProps } from '../../routes/types';
 import { AuthFrame } from './components/AuthFrame';
+import { Text } from '../../components/Text';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');
@@ -49,6 +50,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
+      <Button
+        compact
+        variant='plain'
+        label={t('signIn.forgot')}
+        onPress={() => navigation.navigate('ResetPassword', { email })}
+        className='-mr-4 -mt-6 self-end'
+      />
       <FormError message={form.failure} />
       <Button
         label={t('signIn.submit')}
@@ -56,23 +64,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onPress={form.submit}
       />
       <Button
-        variant='secondary'
+        variant='plain'
         icon='email-outline'
         label={t('signIn.magicLink')}
         onPress={() => navigation.navigate('MagicLink', { email })}
       />
-      <View className='mt-auto flex-row flex-wrap justify-around pt-2'>
+      <View className='mt-auto gap-2'>
+        <Text size={14} colour='muted' className='text-center'>
+          {t('signIn.newHere')}
+        </Text>
         <Button
-          compact
-          variant='plain'
+          variant='secondary'
           label={t('signIn.createAccount')}
           onPress={() => navigation.navigate('SignUp')}
-        />
-        <Button
-          compact
-          variant='plain'
-          label={t('signIn.forgot')}
-          onPress={() => navigation.navigate('ResetPassword', { email })}
         />
       </View>
     </AuthFrame>

@@ -21,10 +21,11 @@ import { DetailSkeleton } from './components/DetailSkeleton';
 import { Facts } from './components/Facts';
 import { History } from './components/History';
 import { OpenedDraft } from './components/OpenedDraft';
-import { RecipientList } from './components/RecipientList';
 import { SummaryCard } from './components/SummaryCard';
 import { useActions } from './hooks/useActions';
 import { type Offer, offersFor } from './offers';
+import { RecipientList } from '../../components/documents/RecipientList';
+import { Text } from '../../components/Text';
 
 interface DetailProps {
   document: DocumentDetail;
@@ -53,6 +54,13 @@ function Detail({ document, onRefresh }: DetailProps): ReactNode {
         {document.status === 'draft' && <OpenedDraft draftId={document.id} />}
         <AttentionBanners document={document} now={now} />
         <RecipientList document={document} now={now} />
+        {!!document.message && (
+          <RowGroup caption={t('message')}>
+            <Text selectable size={14} className='p-4'>
+              {document.message}
+            </Text>
+          </RowGroup>
+        )}
         <RowGroup caption={t('actions.caption')}>
           {others.map(offer => (
             <Row
@@ -68,8 +76,8 @@ function Detail({ document, onRefresh }: DetailProps): ReactNode {
             />
           ))}
         </RowGroup>
-        <Facts document={document} now={now} />
         <History events={document.events} />
+        <Facts document={document} now={now} />
       </ScrollBody>
       {main && (
         <ActionFooter note={main.obstacle}>

@@ -9,6 +9,7 @@ import { turnOf } from '../../components/documents/standing';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
 import { formatRelative } from '../../utils/dates';
+import { type Phase, phaseOf } from '@paraph/domain/rules/status';
 
 /** A draft is sent from the last step of its own flow. */
 export type OfferedAction = Exclude<DocumentAction, 'send'>;
@@ -40,6 +41,17 @@ const ICONS: Record<OfferedAction, IconName> = {
   clone: 'content-copy',
   revoke: 'cancel',
   delete: 'trash-can-outline',
+};
+
+const LIKELY: Record<Phase, OfferedAction[]> = {
+  draft: ['edit'],
+  in_progress: ['sign', 'host', 'remind'],
+  finalising: [],
+  completed: ['download'],
+  // The way to try again.
+  declined: ['clone'],
+  revoked: ['clone'],
+  expired: ['clone'],
 };
 
 function labelOf(
@@ -100,10 +112,7 @@ export function offersFor(
       obstacle: obstacleTo(action),
     }));
 
-  const likely: OfferedAction[] =
-    document.status === 'completed'
-      ? ['download']
-      : ['edit', 'sign', 'host', 'remind'];
+  const likely = LIKELY[phaseOf(document, now)];
   const main = offers.find(({ action }) => likely.includes(action));
   return { main, others: offers.filter(offer => offer !== main) };
 }

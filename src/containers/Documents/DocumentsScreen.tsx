@@ -82,7 +82,9 @@ export function DocumentsScreen({
         }
         className='gap-3 px-4 pb-20 pt-4'
       />
-      <FloatingButton label={t('newDocument')} onPress={startDocument} />
+      {list.rows?.length !== 0 && (
+        <FloatingButton label={t('newDocument')} onPress={startDocument} />
+      )}
       <FilterSheet
         visible={sheet === 'filter'}
         filter={filter}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '../../components/ActionFooter';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FormError } from '../../components/FormError';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
@@ -15,6 +14,18 @@ import { useDocumentQuery } from '../../reducers/documentsApi';
 import { useAppDispatch } from '../../reducers/hooks';
 import { rememberGuest } from '../../reducers/sessionThunks';
 import type { ScreenProps } from '../../routes/types';
+import { HeroCard } from '../../components/HeroCard';
+import { FlaggedPage } from '../../components/FlaggedPage';
+import { RowGroup } from '../../components/RowGroup';
+import { RowText } from '../../components/RowText';
+import { IconTile } from '../../components/IconTile';
+import { View } from 'react-native';
+
+const STEPS = [
+  { step: 'lock', icon: 'cellphone-lock' },
+  { step: 'sign', icon: 'draw' },
+  { step: 'unlock', icon: 'fingerprint' },
+] as const;
 
 export function HandOverScreen({ route }: ScreenProps<'HandOver'>): ReactNode {
   const { t } = useTranslation(['hosting', 'common']);
@@ -28,18 +39,29 @@ export function HandOverScreen({ route }: ScreenProps<'HandOver'>): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('title')} />
+      <Header title={t('title')} subtitle={query.currentData?.title} />
       <Loaded query={query}>
         {({ recipients }) => (
           <>
             <ScrollBody>
-              <EmptyState
-                icon='cellphone-lock'
-                title={t('handOver.title', {
+              <HeroCard
+                picture={<FlaggedPage />}
+                eyebrow={t('handOver.eyebrow')}
+                headline={t('handOver.title', {
                   name: recipients.find(({ id }) => id === recipientId)?.name,
                 })}
-                body={t('handOver.body')}
               />
+              <RowGroup>
+                {STEPS.map(({ step, icon }) => (
+                  <View key={step} accessible className='flex-row gap-3 p-4'>
+                    <IconTile icon={icon} />
+                    <RowText
+                      title={t(`handOver.${step}.title`)}
+                      subtitle={t(`handOver.${step}.body`)}
+                    />
+                  </View>
+                ))}
+              </RowGroup>
             </ScrollBody>
             <ActionFooter
               note={isOnline ? undefined : t('common:offline.needsConnection')}>

@@ -9,7 +9,7 @@ it('counts the hours since something recent', () => {
 });
 
 it('gives the date of something over a week old', () => {
-  expect(formatAgo(earlier(NOW, { days: 8 }), NOW)).toBe('12 Jan 2027');
+  expect(formatAgo(earlier(NOW, { days: 8 }), NOW)).toBe('Jan 12, 2027');
 });
 
 it('puts nothing in the future when the phone’s clock is behind', () => {

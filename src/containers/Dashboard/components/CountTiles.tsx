@@ -8,21 +8,30 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { TextColour } from '../../../styles/tones';
 
-// Narrower than this, at the normal text size, a tile would break its label.
-const MIN_TILE_WIDTH = 100;
-const MAX_COUNT_BESIDE_ICON = 999;
+const MAX_COUNT_BESIDE_ICON = 99;
 
 const ROWS: DashboardGroup[][] = [
   ['waiting_for_me', 'waiting_for_others'],
   ['needs_attention', 'completed', 'drafts'],
 ];
 
-const LOOKS: Record<DashboardGroup, { icon: IconName; colour: TextColour }> = {
-  waiting_for_me: { icon: 'draw', colour: 'warning' },
-  waiting_for_others: { icon: 'clock-outline', colour: 'info' },
-  needs_attention: { icon: 'alert-circle-outline', colour: 'danger' },
-  completed: { icon: 'check-circle-outline', colour: 'success' },
-  drafts: { icon: 'file-edit-outline', colour: 'muted' },
+interface TileLook {
+  icon: IconName;
+  colour: TextColour;
+  /** Narrower than this, at the normal text size, it would break its label. */
+  width: number;
+}
+
+const LOOKS: Record<DashboardGroup, TileLook> = {
+  waiting_for_me: { icon: 'draw', colour: 'warning', width: 120 },
+  waiting_for_others: { icon: 'clock-outline', colour: 'info', width: 120 },
+  needs_attention: {
+    icon: 'alert-circle-outline',
+    colour: 'danger',
+    width: 112,
+  },
+  completed: { icon: 'check-circle-outline', colour: 'success', width: 84 },
+  drafts: { icon: 'file-edit-outline', colour: 'muted', width: 76 },
 };
 
 interface CountTileProps {
@@ -34,7 +43,7 @@ interface CountTileProps {
 function CountTile({ group, count, onPress }: CountTileProps): ReactNode {
   const { t } = useTranslation(['dashboard', 'documents']);
   const { fontScale } = useWindowDimensions();
-  const { icon, colour } = LOOKS[group];
+  const { icon, colour, width } = LOOKS[group];
   const label = t(`documents:groups.${group}`);
   const isAlarming = group === 'needs_attention' && count > 0;
 
@@ -42,10 +51,16 @@ function CountTile({ group, count, onPress }: CountTileProps): ReactNode {
     <Touchable
       aria-label={t('count', { label, total: count })}
       onPress={onPress}
-      style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
+      style={{ flexBasis: width * fontScale }}
       className='grow rounded-lg border border-line bg-surface py-3 pl-3 pr-1'>
       <View className='flex-row items-center justify-between pr-2'>
-        <Text size={26} weight='bold' colour={isAlarming ? 'danger' : 'ink'}>
+        <Text
+          size={26}
+          weight='bold'
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className='shrink'
+          colour={isAlarming ? 'danger' : 'ink'}>
           {t('total', { total: count })}
         </Text>
         {count <= MAX_COUNT_BESIDE_ICON && (

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { turnOf } from '../../../components/documents/standing';
+import { STANDING_LOOKS, turnOf } from '../../../components/documents/standing';
 import { counterpartsOf, titleOf } from '../../../components/documents/wording';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelative } from '../../../utils/dates';
+import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
 
 export function NextForMeCard({
   document,
@@ -28,7 +30,7 @@ export function NextForMeCard({
 
   const { id: documentId, expiresAt } = document;
   const { recipientId } = document.viewer;
-  const parties = counterpartsOf(document);
+
   const openDetail = (): void =>
     navigation.navigate('DocumentDetail', { documentId });
   const takeTurn = (): void => {
@@ -41,14 +43,25 @@ export function NextForMeCard({
   };
 
   return (
-    <HeroCard
-      eyebrow={t('next.eyebrow')}
-      headline={titleOf(document)}
-      body={
-        expiresAt
-          ? t('next.body', { parties, when: formatRelative(expiresAt) })
-          : parties
-      }>
+    <HeroCard eyebrow={t('next.eyebrow')} headline={titleOf(document)}>
+      <View className='absolute right-0 top-3.5 h-7 w-14 justify-center rounded-l-full bg-accent pl-2.5'>
+        <Icon name={STANDING_LOOKS[turn].icon} size={18} colour='on-accent' />
+      </View>
+      <View className='-mt-1 flex-row items-center gap-2.5'>
+        <Avatar size='small' name={document.sender.name} />
+        <View className='flex-1'>
+          <Text size={14} weight='semibold' numberOfLines={2}>
+            {counterpartsOf(document)}
+          </Text>
+          {!!expiresAt && (
+            <Text size={12} colour='muted'>
+              {t('documents:attention.expiring', {
+                when: formatRelative(expiresAt),
+              })}
+            </Text>
+          )}
+        </View>
+      </View>
       <View className='flex-row flex-wrap gap-2'>
         <Button
           label={t(`documents:turns.${turn}`)}

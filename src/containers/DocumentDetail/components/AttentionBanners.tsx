@@ -18,7 +18,7 @@ export function AttentionBanners({ document, now }: SectionProps): ReactNode {
     <>
       {expiresAt !== null && isExpiringSoon(document, now) && (
         <Banner
-          tone='warning'
+          tone='danger'
           icon='clock-alert-outline'
           title={t('documents:attention.expiring', {
             when: formatRelative(expiresAt),

@@ -14,7 +14,7 @@ import { Text } from '../../../components/Text';
 import type { Editor } from '../hooks/useEditor';
 import { findSigner, signerOptions } from '../signers';
 import { colourOf } from '../tools';
-import { PagePicture } from './PagePicture';
+import { PagePicture } from '../../../components/pages/PagePicture';
 
 const NOBODY = 'nobody';
 const PICTURE_ROOM = { width: 72, height: 92 };

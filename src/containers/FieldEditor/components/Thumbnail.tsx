@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { LocalRecipient } from '../../../reducers/drafts/types';
 import { OwnerTag } from './OwnerTag';
-import { PagePicture } from './PagePicture';
+import { PagePicture } from '../../../components/pages/PagePicture';
 
 export const THUMBNAIL_SIZE = { width: 56, height: 72 };
 const PICTURE_ROOM = { width: 46, height: 48 };

@@ -12,6 +12,7 @@ import { canProgress } from '../../../reducers/drafts/draftQueue';
 import { sourceFailure } from '../../../reducers/drafts/syncState';
 import type { DraftSource } from '../../../reducers/drafts/types';
 import { useAppSelector } from '../../../reducers/hooks';
+import { FirstPages } from './FirstPages';
 
 const ICONS = {
   file: 'file-document-outline',
@@ -76,6 +77,7 @@ export function SourceCard({
         {handle}
       </View>
       {children}
+      {isReady && kind === 'file' && <FirstPages file={upload} />}
       {isOnItsWay && isSyncing && <FileProgress sources={[source]} />}
       {failure !== null && (
         <Banner

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/toast';
 import { Touchable } from '../../../components/Touchable';
@@ -13,6 +12,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useMarkReadMutation } from '../../../reducers/notificationsApi';
 import { formatAgo } from '../../../utils/dates';
+import { clsx } from 'clsx';
 
 interface NotificationCardProps {
   notification: AppNotification;
@@ -41,9 +41,11 @@ export const NotificationCard = memo(function NotificationCard({
         accessibilityHint={read ? when : t('unread', { when })}
         onPress={open}
         className='flex-1 flex-row gap-3 p-4'>
-        <IconTile
-          icon={read ? 'bell-outline' : 'bell-badge'}
-          tone={read ? 'neutral' : 'warning'}
+        <View
+          className={clsx(
+            'mt-1.5 h-2.5 w-2.5 rounded-full',
+            read ? 'bg-line' : 'bg-accent',
+          )}
         />
         <View className='flex-1 justify-center gap-0.5'>
           <Text size={14} weight={read ? 'medium' : 'bold'} numberOfLines={5}>

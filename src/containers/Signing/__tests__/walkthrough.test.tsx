@@ -57,7 +57,7 @@ describe('before consent', () => {
     const phone = await openFromDashboard(server, await sendToTenant(server));
 
     await tap('More options');
-    await tap('Download a copy');
+    await tap('Download document');
 
     await waitFor(() =>
       expect(phone.exported).toMatchObject([{ name: 'Lease.pdf' }]),
@@ -131,7 +131,7 @@ describe('the way through the fields', () => {
 
     await tap('Signature, empty');
 
-    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 2 done')).toBeOnTheScreen();
   });
 
   it('goes to a field on page 60 of 80 with Next', async () => {

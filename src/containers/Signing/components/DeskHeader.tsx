@@ -62,7 +62,7 @@ export function DeskHeader({
         {/* The system's save dialog would show a guest the host's files. */}
         {!isGuest && (
           <Row
-            icon='download-outline'
+            icon='tray-arrow-down'
             title={t('menu.download')}
             busy={busy !== null}
             disabled={!isOnline}

@@ -14,6 +14,7 @@ import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { fieldName } from '../fieldName';
 import type { WalkControls } from '../hooks/useWalk';
+import { IconButton } from '../../../components/IconButton';
 
 interface FieldPanelProps {
   field: Field;
@@ -41,25 +42,23 @@ export function FieldPanel({
     case 'signature':
     case 'initials':
       return isFilled(walk, field) ? (
-        <View className='flex-row gap-3'>
+        <View className='flex-row gap-1'>
+          <IconButton
+            icon='trash-can-outline'
+            label={t('field.remove')}
+            onPress={() => unsign(field)}
+            className='-ml-2.5'
+          />
           <Button
-            compact
             className='flex-1'
             variant='secondary'
             label={t('field.change')}
             onPress={() => openPad(field)}
           />
-          <Button
-            compact
-            className='flex-1'
-            variant='secondary'
-            label={t('field.remove')}
-            onPress={() => unsign(field)}
-          />
         </View>
       ) : (
         <Button
-          icon='draw-pen'
+          icon='draw'
           label={t(`field.apply.${field.type}`)}
           onPress={() => press(field)}
         />

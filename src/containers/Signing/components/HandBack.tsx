@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { FormError } from '../../../components/FormError';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
@@ -13,6 +12,8 @@ import { useTask } from '../../../hooks/useTask';
 import { useUser } from '../../../hooks/useUser';
 import { useAppDispatch } from '../../../reducers/hooks';
 import { endSession, rememberGuest } from '../../../reducers/sessionThunks';
+import { HeroCard } from '../../../components/HeroCard';
+import { FlaggedPage } from '../../../components/FlaggedPage';
 
 /** Holds the app locked until the host shows that the phone is theirs. */
 export function HandBack(): ReactNode {
@@ -34,10 +35,11 @@ export function HandBack(): ReactNode {
   return (
     <Screen>
       <Header title={t('title')} leading='none' />
-      <ScrollBody>
-        <EmptyState
-          icon='lock-outline'
-          title={t('handBack.title', { name: host.name })}
+      <ScrollBody className='justify-center p-4'>
+        <HeroCard
+          picture={<FlaggedPage flag='lock-outline' />}
+          eyebrow={t('handBack.eyebrow')}
+          headline={t('handBack.title', { name: host.name })}
           body={t('handBack.body')}
         />
       </ScrollBody>

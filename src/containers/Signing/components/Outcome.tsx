@@ -1,4 +1,3 @@
-import { hasFinished } from '@paraph/domain/rules/signingOrder';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { Recipient } from '@paraph/domain/schemas/recipients';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +6,6 @@ import { View } from 'react-native';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -15,6 +13,9 @@ import { useExportPdf } from '../../../hooks/useExportPdf';
 import type { Visit } from '../types';
 import { OutcomeOptions } from './OutcomeOptions';
 import { SignedPages } from './SignedPages';
+import { RecipientList } from '../../../components/documents/RecipientList';
+import { useNow } from '../../../hooks/useNow';
+import { OutcomeCard } from './OutcomeCard';
 
 interface OutcomeProps {
   visit: Visit;
@@ -29,20 +30,13 @@ export function Outcome({
   recipient,
 }: OutcomeProps): ReactNode {
   const { t } = useTranslation(['signing', 'common']);
+  const now = useNow();
   const bearer = visit.session.accessToken;
   const { exportPdf, busy } = useExportPdf(document, bearer);
   const [isReading, setReading] = useState(false);
   // A guest's copy goes by mail: saving or sharing shows the host's own things.
   const isGuest = visit.signer === 'guest';
   const isCompleted = document.status === 'completed';
-  const othersLeft = document.recipients.filter(
-    one => !hasFinished(one),
-  ).length;
-  const { email } = recipient;
-  const whatNext =
-    othersLeft > 0
-      ? t('outcome.waiting', { count: othersLeft, email })
-      : t(isCompleted ? 'outcome.sealed' : 'outcome.finalising', { email });
 
   if (isReading) {
     return (
@@ -57,16 +51,7 @@ export function Outcome({
     <Screen>
       <Header title={document.title} leading='close' onBack={visit.onLeave} />
       <ScrollBody>
-        <EmptyState
-          icon={isCompleted ? 'check-decagram' : 'check'}
-          tone='success'
-          title={t(
-            recipient.role === 'reviewer'
-              ? 'outcome.approved'
-              : 'outcome.signed',
-          )}
-          body={whatNext}
-        />
+        <OutcomeCard document={document} recipient={recipient} />
         {!isGuest && (
           <OutcomeOptions
             document={document}
@@ -74,6 +59,7 @@ export function Outcome({
             onRead={() => setReading(true)}
           />
         )}
+        <RecipientList document={document} now={now} />
       </ScrollBody>
       <ActionFooter>
         {isCompleted && !isGuest && (
@@ -81,7 +67,7 @@ export function Outcome({
             <Button
               className='grow'
               variant='secondary'
-              icon='download-outline'
+              icon='tray-arrow-down'
               label={t('outcome.save')}
               busy={busy?.way === 'save'}
               onPress={() => exportPdf('file', 'save')}

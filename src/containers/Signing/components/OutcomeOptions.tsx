@@ -38,7 +38,7 @@ export function OutcomeOptions({
         isAllowed('download', document, now) && (
           <Row
             {...download}
-            icon='download-outline'
+            icon='tray-arrow-down'
             title={t('menu.download')}
             onPress={() => exportPdf('file', 'save')}
           />

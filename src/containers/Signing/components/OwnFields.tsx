@@ -1,7 +1,11 @@
 import { lightPalette } from '@paraph/domain/look/palette';
 import { sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
 import type { Walkthrough } from '@paraph/domain/rules/walkthrough';
-import { isFilled, valueOf } from '@paraph/domain/rules/walkthroughSelectors';
+import {
+  isFilled,
+  signatureKindOf,
+  valueOf,
+} from '@paraph/domain/rules/walkthroughSelectors';
 import type { Field } from '@paraph/domain/schemas/documents';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
@@ -11,6 +15,7 @@ import { Pressable, View } from 'react-native';
 import { FieldValueView } from '../../../components/pages/FieldValueView';
 import { boxStyle, type ShownPage } from '../../../components/pages/shownPage';
 import { fieldName } from '../fieldName';
+import { Icon } from '../../../components/Icon';
 
 const TOUCH_TARGET = 44;
 
@@ -29,6 +34,12 @@ function OwnField({
   const { t } = useTranslation('signing');
   const name = fieldName(field);
   const filled = isFilled(walk, field);
+  // A pen says it all, unless the field has a label or may be left empty.
+  const showsPen =
+    signatureKindOf(field) !== null &&
+    field.required &&
+    !field.label &&
+    !filled;
   const isCurrent = field.id === walk.currentFieldId;
   const { width, height } = sizeInPoints(field, page.points);
   const slop = (points: number): number =>
@@ -50,7 +61,7 @@ function OwnField({
       <View
         className={clsx(
           'absolute inset-0 bg-accent',
-          field.required && !filled ? 'opacity-60' : 'opacity-10',
+          field.required && !filled ? 'opacity-70' : 'opacity-10',
         )}
       />
       <View
@@ -60,13 +71,23 @@ function OwnField({
           borderColor: isCurrent ? lightPalette.ink : lightPalette.warning,
         }}
       />
-      <View className={clsx(!filled && 'opacity-70')}>
-        <FieldValueView
-          field={field}
-          value={valueOf(walk, field) || name}
-          page={page}
-        />
-      </View>
+      {showsPen ? (
+        <View className='flex-1 items-center justify-center'>
+          <Icon
+            name='draw'
+            size={Math.min(width, height) * page.magnification * 0.7}
+            colour='on-accent'
+          />
+        </View>
+      ) : (
+        <View className={clsx(!filled && 'opacity-70')}>
+          <FieldValueView
+            field={field}
+            value={valueOf(walk, field) || name}
+            page={page}
+          />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -47,11 +47,15 @@ export function Unopened(props: UnopenedProps): ReactNode {
         {props.error ? (
           <Failure {...props} />
         ) : (
-          <Skeleton>
-            <View className='gap-3'>
-              <Bone className='h-96 w-full' />
-              <Bone className='h-24 w-full' />
-            </View>
+          <Skeleton className='gap-8 rounded-sm bg-surface px-8 py-12'>
+            <Bone className='h-5 w-3/5' />
+            {[1, 2, 3, 4].map(paragraph => (
+              <View key={paragraph} className='gap-2.5'>
+                <Bone className='h-2' />
+                <Bone className='h-2' />
+                <Bone className='h-2 w-2/3' />
+              </View>
+            ))}
           </Skeleton>
         )}
       </ScrollBody>

@@ -1,25 +1,20 @@
 import { valueProblem } from '@paraph/domain/rules/fieldValues';
 import {
   currentField,
-  emptyOptionalFields,
   finishRequest,
   isFilled,
-  nextOptionalField,
   nextRequiredField,
-  progressOf,
   signatureKindOf,
 } from '@paraph/domain/rules/walkthroughSelectors';
 import type { Field } from '@paraph/domain/schemas/documents';
 import type { PageSize } from '@paraph/domain/schemas/files';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/FormError';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { useDevice } from '../../../core/device/DeviceContext';
 import { toApiError } from '../../../core/http/apiError';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -27,6 +22,10 @@ import { useTask } from '../../../hooks/useTask';
 import type { Act } from '../hooks/useSigningSession';
 import type { WalkControls } from '../hooks/useWalk';
 import { FieldPanel } from './FieldPanel';
+import { WalkProgress } from './WalkProgress';
+
+// With less room than this beside the button, the field gets a line of its own.
+const MIN_PANEL_WIDTH = 150;
 
 interface WalkFooterProps {
   act: Act;
@@ -43,11 +42,11 @@ export function WalkFooter({
   const { t } = useTranslation('signing');
   const { config } = useDevice();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const [stuckOn, setStuckOn] = useState<Field | null>(null);
   const { walk, visit } = controls;
   const field = currentField(walk);
   const next = nextRequiredField(walk);
-  const optional = nextOptionalField(walk);
   const awaitsSignature =
     field && signatureKindOf(field) && !isFilled(walk, field);
   const reminder = next && next === stuckOn ? valueProblem(next, null) : null;
@@ -72,26 +71,24 @@ export function WalkFooter({
 
   return (
     <ActionFooter>
-      {field && (
-        <FieldPanel
-          key={field.id}
-          field={field}
-          controls={controls}
-          page={pages[field.page - 1]}
-          onDone={moveOn}
-        />
-      )}
+      <WalkProgress controls={controls} />
       <FormError message={reminder ?? finish.failure} />
-      <View className='flex-row flex-wrap items-center gap-x-4'>
-        <Text weight='bold' accessibilityLiveRegion='polite'>
-          {t('progress', { ...progressOf(walk) })}
-        </Text>
-        {optional && optional !== field && (
-          <Touchable onPress={() => visit(optional)} className='justify-center'>
-            <Text size={14} colour='muted' className='underline'>
-              {t('optionalLeft', { count: emptyOptionalFields(walk).length })}
-            </Text>
-          </Touchable>
+      <View className='flex-row flex-wrap items-center gap-2'>
+        {field && (
+          <View
+            className='grow-[4]'
+            style={{
+              flexBasis: MIN_PANEL_WIDTH * fontScale,
+              maxWidth: '100%',
+            }}>
+            <FieldPanel
+              key={field.id}
+              field={field}
+              controls={controls}
+              page={pages[field.page - 1]}
+              onDone={moveOn}
+            />
+          </View>
         )}
         {next ? (
           <Button
@@ -102,7 +99,7 @@ export function WalkFooter({
           />
         ) : (
           <Button
-            className='grow'
+            className='grow-[12]'
             label={t('finish')}
             disabled={!isOnline}
             busy={finish.isRunning}

@@ -35,7 +35,13 @@ export function TemplateCard({
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
         isUsable(template) && (
-          <Button compact label={t('use')} onPress={onUse} className='mr-2' />
+          <Button
+            compact
+            variant='secondary'
+            label={t('use')}
+            onPress={onUse}
+            className='mr-2'
+          />
         )
       }
       onPress={onOpen}>

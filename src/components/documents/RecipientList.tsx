@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { IconName } from '../../../components/Icon';
-import { PersonLine } from '../../../components/PersonLine';
-import { Pill } from '../../../components/Pill';
-import { RowGroup } from '../../../components/RowGroup';
-import { Text } from '../../../components/Text';
-import type { Tone } from '../../../styles/tones';
-import type { SectionProps } from '../types';
+import type { IconName } from '../Icon';
+import { PersonLine } from '../PersonLine';
+import { Pill } from '../Pill';
+import { RowGroup } from '../RowGroup';
+import { Text } from '../Text';
+import type { Tone } from '../../styles/tones';
+import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 
 type Shown =
   | RecipientState
@@ -49,7 +49,12 @@ function shownState(recipient: Recipient, phase: Phase): Shown {
   return state === 'pending' && !isOpen ? 'never_sent' : state;
 }
 
-interface RecipientRowProps extends SectionProps {
+interface RecipientListProps {
+  document: DocumentDetail;
+  now: Date;
+}
+
+interface RecipientRowProps extends RecipientListProps {
   recipient: Recipient;
 }
 
@@ -93,7 +98,10 @@ function RecipientRow({
   );
 }
 
-export function RecipientList({ document, now }: SectionProps): ReactNode {
+export function RecipientList({
+  document,
+  now,
+}: RecipientListProps): ReactNode {
   const { t } = useTranslation('documentDetail');
   return (
     <RowGroup caption={t('recipients.caption')}>
