@@ -14,6 +14,9 @@ import { waitUntil } from '../waitUntil';
 import type { Party, Sample } from './samples';
 import { uploadContract } from './uploadContract';
 
+// What the history names as the device.
+const DEVICE = { 'user-agent': 'Example Phone' };
+
 export interface Stage {
   url: string;
   inbox: Inbox;
@@ -27,12 +30,14 @@ export async function playSample(
   sample: Sample,
 ): Promise<void> {
   const path = `/documents/${randomUUID()}`;
-  await bodyOf(sender.put(path, await toDraft(stage, sender, sample)));
+  const draft = await toDraft(stage, sender, sample);
+  const phone = sender.withHeaders(DEVICE);
+  await bodyOf(phone.put(path, draft));
   if (sample.isDraft) {
     return;
   }
 
-  const document = await bodyOf(sender.post<DocumentDetail>(`${path}/send`));
+  const document = await bodyOf(phone.post<DocumentDetail>(`${path}/send`));
   for (const party of sample.parties.filter(({ has }) => has)) {
     await playParty(stage, document, party);
   }
@@ -87,9 +92,11 @@ async function playParty(
 
   const token = link.split('/').at(-1);
   const session = await bodyOf(
-    new ApiClient(url).post<SigningSession>('/signing/open', { token }),
+    new ApiClient(url)
+      .withHeaders(DEVICE)
+      .post<SigningSession>('/signing/open', { token }),
   );
-  const signer = new ApiClient(url, session.accessToken);
+  const signer = new ApiClient(url, session.accessToken, DEVICE);
   const path = `/documents/${document.id}`;
 
   if (has === 'declined') {

@@ -10,6 +10,21 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// A browser scrolls a view that only clips, to show a focused input in a sheet
+// that is still rising. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflow === 'hidden'
+    ) {
+      target.scrollTo(0, 0);
+    }
+  },
+  { capture: true },
+);
+
 const { device, script } = createBrowserDevice();
 
 // In the console, `phone.openLink(url)` or `phone.permission = 'denied'`.

@@ -22,7 +22,7 @@ export async function account({ server, openApp }: Studio): Promise<void> {
 
   await tryWaysBackIn(phone, server.inbox);
   await phone.openInApp(`${server.url}/open/sign-in/used-up`);
-  await phone.see('Try again');
+  await phone.see('already used');
   await phone.picture('sign-in-link-dead');
 }
 

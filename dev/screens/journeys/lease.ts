@@ -92,11 +92,11 @@ async function signAsFirstTenant({ server, openMail }: Studio): Promise<void> {
   const phone = await openMail(mail);
   await phone.picture('mail-invitation');
   await phone.page.goto(mail.link);
-  await phone.see('Agree and start');
+  await phone.see('Agree and continue');
   await phone.picture('web-consent');
   await phone.picture('web-desktop', DESKTOP);
   await phone.pictureSheet('Details and options', 'web-details');
-  await phone.tap('Agree and start');
+  await phone.tap('Agree and continue');
   await phone.see('Sign here');
   await phone.picture('web-first-field');
   await phone.tap('Sign here');
@@ -114,7 +114,7 @@ async function signAsSecondTenant(studio: Studio): Promise<void> {
   const phone = await studio.openWebPage(
     (await inbox.next(flatmate.email)).link,
   );
-  await phone.tap('Agree and start');
+  await phone.tap('Agree and continue');
   await phone.tap('Sign here');
   await phone.tap('Type');
   await phone.picture('web-pad-typed');

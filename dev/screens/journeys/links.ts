@@ -91,7 +91,7 @@ async function reviewAndDecline(scene: Scene): Promise<void> {
   await phone.picture('access-code-wrong');
   await phone.fillIn('Access code', accessCode);
   await phone.tap('Open document');
-  await phone.tap('Agree and start');
+  await phone.tap('Agree and continue');
   await phone.control('Approve').waitFor();
   await phone.picture('reviewer');
   await phone.pictureSheet('Approve', 'approve');
@@ -112,8 +112,8 @@ async function askForCodeTooLate(scene: Scene): Promise<void> {
     aRecipient({ ...guests.flatmate, authType: 'email_otp' }),
   );
   await phone.picture('code-needed');
-  await phone.tap('Send code');
-  await phone.fillIn('Six-digit code', '123');
+  await phone.tap('Send the code');
+  await phone.fillIn('6-digit code', '123');
   await phone.picture('code-sent');
   await sender.post(`${path}/revoke`, { reason: 'The flat is taken.' });
   await phone.page.reload();

@@ -41,6 +41,7 @@ export async function received({ server, openApp }: Studio): Promise<void> {
 async function approve({ phone, sender }: Scene): Promise<void> {
   await sendDocument(sender, {
     title: 'Residential Lease, Flat 4B',
+    message: 'Please check clause 3 before the tenant signs.',
     recipients: [
       aRecipient({ name, email, role: 'reviewer' }),
       aRecipient(guests.tenant),
@@ -56,6 +57,8 @@ async function approve({ phone, sender }: Scene): Promise<void> {
   await phone.picture('reviewer');
   await phone.pictureSheet('More options', 'signing-menu');
   await phone.tap('Approve');
+  await phone.picture('approve');
+  await phone.tap('Approve document');
   await phone.see('You have approved');
   await phone.picture('approved');
   await phone.tap('Done');
@@ -67,7 +70,7 @@ async function passCode({ phone, sender, inbox }: Scene): Promise<void> {
     title: 'Property Management Agreement',
     recipients: [me],
     fields: FIELDS.map((field, row) =>
-      aField(me, { page: 2, y: 0.79 + row * 0.03, h: 0.025, ...field }),
+      aField(me, { y: 0.8 + row * 0.028, h: 0.025, ...field }),
     ),
   });
   await phone.tap('Sign');

@@ -28,6 +28,10 @@ export async function trouble({ server, openApp }: Studio): Promise<void> {
     title: 'Renewal',
     recipients: [aRecipient(guests.longNamed)],
   });
+  await saveDraft(owner, {
+    title: 'Addendum',
+    recipients: [aRecipient({ ...guests.tenant, authType: 'sms_otp' })],
+  });
   const photo = await owner.get(`/files/${fileId}/pages/1/image?width=800`);
   await useUpFreePlan(server, owner);
 
@@ -77,21 +81,27 @@ async function loadSlowly(phone: PreviewPhone, owner: Account): Promise<void> {
   await phone.tap('Back');
 }
 
-async function failToSend(phone: PreviewPhone): Promise<void> {
-  await phone.tap('Renewal');
+async function tryToSend(phone: PreviewPhone, title: string): Promise<void> {
+  await phone.page.reload();
+  await phone.tap(title);
   await phone.tap('Continue editing');
-  await phone.picture('recipients-long-names');
   await phone.tap('Next');
   await phone.see('Place fields');
   await goOnToReview(phone);
   await phone.tap('Send');
+}
+
+async function failToSend(phone: PreviewPhone): Promise<void> {
+  await tryToSend(phone, 'Addendum');
+  await phone.picture('send-problems');
+  await tryToSend(phone, 'Renewal');
   await phone.see('Free plan limit reached');
   await phone.picture('plan-used-up');
   await phone.tap('Keep as draft');
 
   const saving = await phone.hold(/\/documents\/[\w-]+$/);
-  await phone.fillIn('Title', '');
-  await phone.pictureSheet('Send', 'send-problems');
+  await phone.fillIn('Title', LONG_TITLE);
+  await phone.picture('review-long-names');
   await saving.refuse(
     400,
     'invalid',
