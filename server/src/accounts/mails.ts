@@ -41,7 +41,7 @@ export function proofMail(
     ],
     code,
     action: { label, url },
-    footnote: `The code and the button work once, for ${CODE_VALID_MINUTES} minutes. Give them to nobody. If you did not ask for this mail, you can ignore it.`,
+    footnote: `The code and the button work once, for ${CODE_VALID_MINUTES} minutes. Give them to nobody. If you did not ask for this email, you can ignore it.`,
   };
 }
 
@@ -52,7 +52,7 @@ export const noAccountMail: MailContent = {
     'We were asked to reset the password for this address, but no Paraph account uses it.',
     'You may have signed up with another address. Try that one, or create an account in the app.',
   ],
-  footnote: 'If you did not ask for this mail, you can ignore it.',
+  footnote: 'If you did not ask for this email, you can ignore it.',
 };
 
 export const passwordChangedMail: MailContent = {

@@ -112,8 +112,8 @@ function wordingOf(
       };
     case 'mail_refused':
       return {
-        heading: 'A mail could not be delivered',
-        text: `Our mail to ${nameAndEmail(news)} was refused. Check the address. If it is wrong and they have yet to finish, reassign the request to the right one.`,
+        heading: 'An email could not be delivered',
+        text: `Our email to ${nameAndEmail(news)} was refused. Check the address. If it is wrong and they have yet to finish, reassign the request to the right one.`,
       };
     case 'sms_failed':
       return {
@@ -174,6 +174,6 @@ export function newsMail(
   return {
     ...mail,
     action: { label: recipientButton, url },
-    footnote: 'This link is yours alone, so please do not forward this mail.',
+    footnote: 'This link is yours alone, so please do not forward this email.',
   };
 }

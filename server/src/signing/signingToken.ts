@@ -29,7 +29,7 @@ export async function readSigningToken(
     throw new Refusal(
       404,
       'link_invalid',
-      'This link is not valid. Check that all of it was copied from the mail.',
+      'This link is not valid. Check that all of it was copied from the email.',
     );
   }
   return fromApp;
