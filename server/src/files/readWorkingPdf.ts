@@ -3,19 +3,27 @@ import { LRUCache } from 'lru-cache';
 import type { Storage } from '../platform/storage/storage';
 
 // A reader asks for many pages at once. They share one copy, which soon goes.
-const recent = new LRUCache<string, Buffer, Storage>({
+const recent = new LRUCache<string, Uint8Array, Storage>({
   maxSize: 48 * 1024 * 1024,
   sizeCalculation: pdf => pdf.length,
   ttl: 20_000,
   ttlAutopurge: true,
   ignoreFetchAbort: true,
-  fetchMethod: (key, _stale, { context: storage }) => storage.read(key),
+  fetchMethod: async (key, _stale, { context: storage }) =>
+    inSharedMemory(await storage.read(key)),
 });
 
-/** The bytes are shared, so they must not be moved to a worker. */
+/** Ordinary bytes would be copied to a PDF thread again for every page. */
+function inSharedMemory(bytes: Uint8Array): Uint8Array {
+  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  shared.set(bytes);
+  return shared;
+}
+
+/** The bytes are shared, so they must not be changed. */
 export function readWorkingPdf(
   storage: Storage,
   workingKey: string,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   return recent.forceFetch(workingKey, { context: storage });
 }

@@ -1,10 +1,9 @@
-import { subtle } from 'node:crypto';
-
 import { newSealId } from '../pdf/seal/sealId';
 import type { Seal } from '../pdf/seal/signAndLock';
 import type { SealRow } from '../platform/database/tables/library';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
+import { sha256Of } from '../platform/sha256';
 
 export function newSeal({ clock, config, sealKey }: Services): Seal {
   const time = clock.now();
@@ -24,7 +23,5 @@ export async function toSealRow(
   { id, time }: Seal,
   sealed: Uint8Array,
 ): Promise<SealRow> {
-  // Unlike createHash, this leaves the event loop free.
-  const digest = await subtle.digest('SHA-256', sealed);
-  return { id, sha256: Buffer.from(digest).toString('hex'), sealedAt: time };
+  return { id, sha256: await sha256Of(sealed), sealedAt: time };
 }

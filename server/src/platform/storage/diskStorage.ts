@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 import type { Storage } from './storage';
 
@@ -57,7 +59,11 @@ async function writeDurably(
     mode: 0o700,
   });
   try {
-    await fs.writeFile(partial, content, { mode: 0o600, flush: true });
+    // fs.writeFile would come back to the event loop for every half megabyte.
+    await pipeline(
+      content instanceof Readable ? content : Readable.from([content]),
+      createWriteStream(partial, { mode: 0o600, flush: true }),
+    );
     await fs.rename(partial, target);
   } catch (error) {
     await fs.rm(partial, { force: true });
