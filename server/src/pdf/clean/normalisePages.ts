@@ -14,7 +14,8 @@ import { stateDepth } from './stateDepth';
 
 /**
  * Makes each page stand alone, and end in the graphics state that it began in,
- * so that whatever is drawn on it later needs only to be appended.
+ * so that whatever is drawn on it later needs only to be appended. libpdf
+ * parses every page whenever it opens the file, so a page holds little itself.
  */
 export function normalisePages(pdf: PDF): void {
   const resolve = resolverOf(pdf);
@@ -30,26 +31,27 @@ export function normalisePages(pdf: PDF): void {
   for (const page of pdf.getPages()) {
     const { dict } = page;
     const resources = inherited(dict, 'Resources', resolve);
-    // By reference, so that opening the file later need not parse them.
     dict.set(
       'Resources',
       refTo(pdf, resources instanceof PdfDict ? resources : new PdfDict()),
     );
     dict.set('MediaBox', corners(page.getMediaBox()));
-    dict.set('CropBox', corners(page.getCropBox()));
-    dict.set('Rotate', PdfNumber.of(page.rotation));
+    if (inherited(dict, 'CropBox', resolve)) {
+      dict.set('CropBox', corners(page.getCropBox()));
+    }
+    if (inherited(dict, 'Rotate', resolve)) {
+      dict.set('Rotate', PdfNumber.of(page.rotation));
+    }
 
     const streams = contentStreamsOf(dict, resolve);
     const { lowest, last } = stateDepth(unpackContent(streams));
     const saves = 1 - lowest;
-    dict.set(
-      'Contents',
-      new PdfArray([
-        sharedStream('q\n'.repeat(saves)),
-        ...streams.map(stream => refTo(pdf, stream)),
-        sharedStream(`\n${'Q\n'.repeat(saves + last)}`),
-      ]),
-    );
+    const contents = new PdfArray([
+      sharedStream('q\n'.repeat(saves)),
+      ...streams.map(stream => refTo(pdf, stream)),
+      sharedStream(`\n${'Q\n'.repeat(saves + last)}`),
+    ]);
+    dict.set('Contents', pdf.register(contents));
   }
 }
 

@@ -14,7 +14,7 @@ import { resolverOf } from '../objects';
  */
 export function overlayPage(pdf: PDF, page: PDFPage, drawing: PdfRef): void {
   const name = addToResources(pdf, page, drawing);
-  const contents = page.dict.getArray('Contents');
+  const contents = page.dict.getArray('Contents', resolverOf(pdf));
   if (!contents) {
     throw new Error('Only a working PDF can be stamped.');
   }
