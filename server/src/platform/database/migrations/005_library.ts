@@ -103,7 +103,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       for each row execute function refresh_search_text();
 
     create trigger recipients_stay_searchable
-      after insert or delete or update of name, email on recipients
+      after update of name, email on recipients
       for each row execute function refresh_search_text();
+
+    -- One statement adds or removes all of a document's recipients, and these
+    -- run after it. So the first recipient's row can stand for them all.
+    create trigger added_recipients_become_searchable
+      after insert on recipients for each row when (new.position = 0)
+      execute function refresh_search_text();
+
+    create trigger removed_recipients_stop_being_searchable
+      after delete on recipients for each row when (old.position = 0)
+      execute function refresh_search_text();
   `.execute(db);
 }
