@@ -11,7 +11,10 @@ async function serveUntilStopped(): Promise<void> {
   const surroundings = await openSurroundings(readSettings(process.env));
   const server = await startServer(surroundings);
 
-  const { log, office } = surroundings;
+  const { log, office, pdf, sealKey } = server.services;
+  pdf
+    .run('rehearse', sealKey)
+    .catch((err: unknown) => log.warn({ err }, 'PDF thread did not warm up'));
   if (office) {
     office
       .warmUp()

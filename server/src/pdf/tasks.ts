@@ -5,6 +5,7 @@ import { prepareOfficeFile } from './office/prepareOfficeFile';
 import { extractPage } from './pages/extractPage';
 import { readPageText } from './pages/readPageText';
 import { renderPage } from './pages/renderPage';
+import { rehearse } from './rehearse';
 import { sealTasks } from './seal/tasks';
 import { findFieldGroups } from './suggest/findFieldGroups';
 
@@ -18,5 +19,6 @@ export const tasks = {
   extractPage,
   readPageText,
   findFieldGroups,
+  rehearse,
   ...sealTasks,
 };
