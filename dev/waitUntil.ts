@@ -7,14 +7,16 @@ const POLL_MS = 20;
 export async function waitUntil<Found>(
   what: string,
   find: () => Found | Promise<Found>,
+  pollMs = POLL_MS,
+  timeoutMs = TIMEOUT_MS,
 ): Promise<NonNullable<Found>> {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const found = await find();
     if (found) {
       return found;
     }
-    await setTimeout(POLL_MS);
+    await setTimeout(pollMs);
   }
   throw new Error(`Gave up waiting for ${what}.`);
 }

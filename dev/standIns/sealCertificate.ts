@@ -15,9 +15,9 @@ export const SEAL_PASSWORD = 'paraph-development';
 const VALIDITY = { days: 3650 };
 
 /** A self-signed certificate, which no PDF reader trusts unless it is told to. */
-export function makeSealCertificate(): SealCertificate {
+export function makeSealCertificate(modulusLength = 2048): SealCertificate {
   const pems = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
+    modulusLength,
     publicKeyEncoding: { type: 'spki', format: 'pem' },
     privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
   });
