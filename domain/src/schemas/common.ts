@@ -19,11 +19,20 @@ export const timestampSchema = z.iso.datetime({
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
+// Such as a zero-width space, which would pass for a name or a signature.
+const ALL_INVISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
 /** Anything that a person types, cleaned of what they cannot see. */
 export function typedText(subject: string, maxLength: number): z.ZodString {
   return z
     .string(`${subject} is missing.`)
-    .overwrite(text => text.replace(UNSTORABLE, '').normalize().trim())
+    .overwrite(text =>
+      text
+        .replace(UNSTORABLE, '')
+        .replace(ALL_INVISIBLE, '')
+        .normalize()
+        .trim(),
+    )
     .max(maxLength, `${subject} can have at most ${maxLength} characters.`);
 }
 

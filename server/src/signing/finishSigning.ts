@@ -13,7 +13,6 @@ import { inviteNext } from '../documents/inviteNext';
 import type { DocumentSnapshot } from '../documents/loadDocument';
 import type { RecipientRequest } from '../documents/requests';
 import { tellSender } from '../notifications/tell';
-import type { SigningCaller } from '../platform/auth/caller';
 import type { RecipientRow } from '../platform/database/tables/documents';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../platform/services';
@@ -43,7 +42,7 @@ export function finishSigning(
     }
 
     await saveAnswers(services, change, request);
-    markFinished(change, recipient, caller);
+    markFinished(change, recipient, request);
 
     if (change.recipients.every(hasFinished)) {
       updateDocument(change, { finalising: true });
@@ -64,11 +63,12 @@ function outcomeFor({ role }: RecipientRow): 'signed' | 'reviewed' {
 function markFinished(
   change: DocumentChange,
   recipient: RecipientRow,
-  caller: SigningCaller,
+  { caller, timeZone }: RecipientRequest & Finish,
 ): void {
   updateRecipient(change, recipient, {
     state: outcomeFor(recipient),
     completedAt: change.now,
+    timeZone,
     problem: null,
     ip: caller.ip,
     device: caller.device,

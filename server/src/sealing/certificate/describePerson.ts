@@ -36,6 +36,7 @@ export function describePerson(
         consentedAt &&
         `${utcTime(consentedAt)}, to disclosure ${disclosureVersion}`,
       ...(recipient.completedAt && { [badge.text]: recipient.completedAt }),
+      'Time zone': recipient.timeZone,
       Reason: recipient.declineReason,
       'IP address': recipient.ip,
       Device: recipient.device,

@@ -19,6 +19,7 @@ import {
   readyToSign,
   signAs,
 } from '../../documents/__tests__/support/signing';
+import { wordsIn } from '../../sealing/__tests__/support/sealed';
 
 const server = useTestServer();
 let owner: Account;
@@ -102,6 +103,26 @@ describe('values', () => {
       'May 31, 2027',
     );
   });
+
+  it('have the zone of their date named in the audit trail', async () => {
+    const { id, finishWith } = await signerWith({ type: 'date' });
+    await bodyOf(finishWith(undefined, 'Asia/Kolkata'));
+
+    const trail = await owner.get(`/documents/${id}/audit`);
+
+    expect(await wordsIn(trail.bytes)).toContain('Time zone Asia/Kolkata');
+  });
+
+  it.each(['\u200b', '\u2060 \u00ad', '\u3164'])(
+    'cannot be a typed signature that nobody can see (%#)',
+    async text => {
+      const { finishWith } = await signerWith({ type: 'signature' });
+
+      expect((await finishWith({ kind: 'typed', text })).body.message).toBe(
+        'Type your name.',
+      );
+    },
+  );
 
   it("take a name that is left out from the recipient's", async () => {
     const { storedAfter } = await signerWith({ type: 'name' });

@@ -88,6 +88,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       consented_at timestamptz,
       disclosure_version text,
       completed_at timestamptz,
+      time_zone text,
       ip text,
       device text,
       primary key (document_id, id)

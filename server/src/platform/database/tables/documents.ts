@@ -101,6 +101,8 @@ export interface RecipientRow {
   disclosureVersion: string | null;
   /** When they signed, approved or declined. */
   completedAt: Date | null;
+  /** The zone in which their date fields were written. */
+  timeZone: string | null;
   // Where they last viewed, consented or finished from.
   ip: string | null;
   device: string | null;

@@ -26,6 +26,7 @@ export type WebhookRow = Selectable<WebhooksTable>;
 
 interface WebhookDeliveriesTable {
   id: Generated<string>;
+  /** Rises with each delivery, and orders the log. */
   position: Generated<number>;
   webhookId: string;
   event: WebhookEvent;
