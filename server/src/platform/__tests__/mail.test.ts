@@ -1,5 +1,7 @@
-import { beforeAll, expect, it } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
+import { listenOnLoopback } from '../../../../dev/listen';
 import { Inbox } from '../../../../dev/standIns/inbox';
 import { uniqueEmail } from '../../__tests__/support/accounts';
 import { createLog } from '../log';
@@ -93,4 +95,43 @@ it('fails, so as to be retried, if the server says to come back later', async ()
   inbox.defer(to);
 
   await expect(mailer.send({ to, ...content })).rejects.toThrow('451');
+});
+
+async function sendThrough(scheme, options) {
+  const relay = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    ...options,
+  });
+  const port = await listenOnLoopback(
+    relay.on('error', () => undefined).server,
+  );
+  const sender = createSmtpMailer(
+    { url: `${scheme}://127.0.0.1:${port}`, from },
+    createLog('silent'),
+  );
+  onTestFinished(() => {
+    sender.close();
+    relay.close();
+  });
+  return sender.send({ to: uniqueEmail(), ...content });
+}
+
+it("keeps the mail server's words, which may quote a link, out of its error", async () => {
+  const deferral = Object.assign(
+    new Error('Still scanning https://example.com/sign/abc'),
+    { responseCode: 451 },
+  );
+  const onData = (stream, _session, done) =>
+    stream.resume().on('end', () => done(deferral));
+
+  await expect(
+    sendThrough('smtp', { onData, disabledCommands: ['STARTTLS'] }),
+  ).rejects.toThrow(/^The mail server answered 451 to DATA\.$/);
+});
+
+it('sends nothing to a server whose certificate is not valid', async () => {
+  await expect(sendThrough('smtps', { secure: true })).rejects.toThrow(
+    'certificate',
+  );
 });

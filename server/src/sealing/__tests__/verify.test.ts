@@ -7,7 +7,7 @@ import { makeSealCertificate } from '../../../../dev/standIns/sealCertificate';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { newSealId, sealIdsIn } from '../../pdf/seal/sealId';
 import { loadSealKey } from '../../pdf/seal/sealKey';
-import { verifyFile } from '../verifyFile';
+import { scanFile, verifyFile } from '../verifyFile';
 import { sealDocumentWith, verdictOn } from './support/sealed';
 
 const server = useTestServer();
@@ -95,7 +95,9 @@ it('finds the seal however the upload is cut into chunks', async () => {
     sealed.subarray(7 * index, 7 * index + 7),
   );
 
-  expect(await verifyFile(server.services.db, Readable.from(chunks))).toEqual({
+  expect(
+    await verifyFile(server.services.db, await scanFile(Readable.from(chunks))),
+  ).toEqual({
     result: 'authentic',
   });
 });
