@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 
 import type { Site } from '../server/src/__tests__/support/testServer';
 import { repoPath } from '../server/src/platform/repoPath';
+import type { S3Settings } from '../server/src/platform/storage/s3Storage';
 import { findFreePorts } from './listen';
 import { waitUntil } from './waitUntil';
 
@@ -35,7 +36,10 @@ export class ProductionServer {
   readonly logLines: string[] = [];
   private child?: ChildProcess;
 
-  constructor(private readonly settings: NodeJS.ProcessEnv) {
+  constructor(
+    private readonly settings: NodeJS.ProcessEnv,
+    private readonly nodeArguments = [repoPath('server/dist/main.js')],
+  ) {
     this.url = `http://127.0.0.1:${settings.PORT}`;
   }
 
@@ -49,7 +53,7 @@ export class ProductionServer {
 
   async start(): Promise<void> {
     const firstLine = this.logLines.length;
-    const child = spawn(process.execPath, [repoPath('server/dist/main.js')], {
+    const child = spawn(process.execPath, this.nodeArguments, {
       env: this.settings,
     });
     this.child = child;
@@ -76,4 +80,16 @@ export class ProductionServer {
     }
     return this.child?.exitCode ?? null;
   }
+}
+
+/** Settings that put a bucket in place of the directory. */
+export function storeIn(s3: S3Settings): NodeJS.ProcessEnv {
+  return {
+    STORAGE_DIR: '',
+    S3_ENDPOINT: s3.endpoint,
+    S3_REGION: s3.region,
+    S3_BUCKET: s3.bucket,
+    S3_ACCESS_KEY_ID: s3.accessKeyId,
+    S3_SECRET_ACCESS_KEY: s3.secretAccessKey,
+  };
 }
