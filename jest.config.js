@@ -19,6 +19,8 @@ module.exports = {
   roots: ['src', 'e2e/acceptance', 'e2e/app'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: './e2e/app/support/resolver.cjs',
+  globalSetup: './e2e/app/support/startServers.ts',
+  globalTeardown: './e2e/app/support/stopServers.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./e2e/app/support/setup.ts'],
   transformIgnorePatterns: [

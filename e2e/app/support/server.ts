@@ -1,9 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-
-const ENTRY = 'server/src/__tests__/support/serveForApp.ts';
-
 export async function callJson(url, { method = 'GET', token, body } = {}) {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url, {
@@ -23,7 +17,6 @@ export async function callJson(url, { method = 'GET', token, body } = {}) {
 
 /** Runs the real server, on a database of its own, for this test file. */
 export function useServer({ sms = true } = {}) {
-  let child;
   let controlUrl;
 
   const control = (name, body = {}) =>
@@ -43,20 +36,12 @@ export function useServer({ sms = true } = {}) {
   };
 
   beforeAll(async () => {
-    const options = JSON.stringify({ sms });
-    child = spawn(process.execPath, ['--import', 'tsx', ENTRY, options], {
-      stdio: ['pipe', 'pipe', 'inherit'],
-    });
-    const lines = createInterface(child.stdout);
-    const [addresses] = await once(lines, 'line');
-    lines.on('line', line => process.stderr.write(`${line}\n`));
-    ({ url: server.url, controlUrl } = JSON.parse(addresses));
+    ({ url: server.url, controlUrl } = await callJson(
+      `${process.env.TEST_SERVERS_URL}/start`,
+      { method: 'POST', body: { sms } },
+    ));
   });
-
-  afterAll(async () => {
-    child.stdin.end();
-    await once(child, 'exit');
-  });
+  afterAll(() => control('stop'));
 
   return server;
 }

@@ -27,10 +27,18 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// Jest's views have no native handles, and every sheet would warn of that.
+// React takes a stack trace for each element, and Jest makes those 100 deep.
+Error.stackTraceLimit = 10;
+
+const LIBRARY_WARNINGS = [
+  // From every sheet, because Jest's views have no native handles.
+  /^Couldn't find the scrollable node handle id/,
+  // From react-native-draggable-flatlist.
+  /^InteractionManager has been deprecated/,
+];
 const { warn } = console;
 console.warn = (message, ...details) => {
-  if (message !== "Couldn't find the scrollable node handle id!") {
+  if (!LIBRARY_WARNINGS.some(warning => warning.test(message))) {
     warn(message, ...details);
   }
 };

@@ -1,5 +1,6 @@
-// The test server as a process of its own, for the app's Jest tests. It prints
-// its addresses as one line of JSON, and cleans up when its stdin closes.
+// Runs test servers for the app's Jest tests, all in this one process, so that
+// the server's code is loaded only once. It prints the address that takes
+// `/start`, and cleans up when its stdin closes.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -15,49 +16,66 @@ const stopped = Promise.race([
   once(process.stdin.resume(), 'end'),
   stopSignal(),
 ]);
-// A test's webhook receiver is on loopback.
-const server = await startTestServer({
-  ...JSON.parse(process.argv[2] ?? '{}'),
-  config: { allowsPrivateWebhooks: true },
-});
+const running = new Set();
 
-const commands = {
-  '/mails': ({ to }) => server.inbox.to(to),
-  '/next-mail': ({ to, subject }) =>
-    server.inbox.next(to, new RegExp(subject ?? '')),
-  '/refuse-mail': ({ to }) => server.inbox.refuse(to),
-  '/sms': ({ to }) => server.sms.to(to),
-  '/next-sms': ({ to }) => server.sms.next(to),
-  '/advance-clock': duration => server.clock.advance(duration),
-  '/run-recurring-jobs': () => server.runRecurringJobs(),
-  '/idle': () => server.idle(),
-  '/sql': ({ text, values }) =>
-    withConnection(server.services.config.databaseUrl, async connection => {
-      const { rows } = await connection.query(text, values);
-      return rows;
+async function serveCommands(commands) {
+  const control = createServer(async (request, response) => {
+    response.setHeader('content-type', 'application/json');
+    // A kept connection could be closed just as a slow test reuses it.
+    response.setHeader('connection', 'close');
+    try {
+      const input = JSON.parse((await text(request)) || '{}');
+      response.end(
+        JSON.stringify((await commands[request.url ?? ''](input)) ?? {}),
+      );
+    } catch (error) {
+      response.writeHead(500).end(JSON.stringify({ message: String(error) }));
+    }
+  });
+  return `http://127.0.0.1:${await listenOnLoopback(control)}`;
+}
+
+function commandsFor(server) {
+  return {
+    '/mails': ({ to }) => server.inbox.to(to),
+    '/next-mail': ({ to, subject }) =>
+      server.inbox.next(to, new RegExp(subject ?? '')),
+    '/refuse-mail': ({ to }) => server.inbox.refuse(to),
+    '/sms': ({ to }) => server.sms.to(to),
+    '/next-sms': ({ to }) => server.sms.next(to),
+    '/advance-clock': duration => server.clock.advance(duration),
+    '/run-recurring-jobs': () => server.runRecurringJobs(),
+    '/stop': () => {
+      running.delete(server);
+      return server.close();
+    },
+    '/idle': () => server.idle(),
+    '/sql': ({ text, values }) =>
+      withConnection(server.services.config.databaseUrl, async connection => {
+        const { rows } = await connection.query(text, values);
+        return rows;
+      }),
+    '/sign-up': options => signUp(server, options),
+    '/sample-pdf': async options => ({
+      base64: Buffer.from(await makeContractPdf(options)).toString('base64'),
     }),
-  '/sign-up': options => signUp(server, options),
-  '/sample-pdf': async options => ({
-    base64: Buffer.from(await makeContractPdf(options)).toString('base64'),
-  }),
-};
+  };
+}
 
-const control = createServer(async (request, response) => {
-  response.setHeader('content-type', 'application/json');
-  // A kept connection could be closed just as a slow test reuses it.
-  response.setHeader('connection', 'close');
-  try {
-    const input = JSON.parse((await text(request)) || '{}');
-    response.end(
-      JSON.stringify((await commands[request.url ?? ''](input)) ?? {}),
-    );
-  } catch (error) {
-    response.writeHead(500).end(JSON.stringify({ message: String(error) }));
-  }
-});
-const controlUrl = `http://127.0.0.1:${await listenOnLoopback(control)}`;
-console.log(JSON.stringify({ url: server.url, controlUrl }));
+async function start({ sms }) {
+  // A test's webhook receiver is on loopback.
+  const server = await startTestServer({
+    sms,
+    config: { allowsPrivateWebhooks: true },
+  });
+  running.add(server);
+  return {
+    url: server.url,
+    controlUrl: await serveCommands(commandsFor(server)),
+  };
+}
 
+console.log(await serveCommands({ '/start': start }));
 await stopped;
-await server.close();
+await Promise.all([...running].map(server => server.close()));
 process.exit(0);
