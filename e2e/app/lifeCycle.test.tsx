@@ -6,10 +6,21 @@ import { signInAs, tap } from './support/actions';
 import { contractFile, openMailedLink } from './support/documents';
 import { launchApp } from './support/launchApp';
 import { useServer } from './support/server';
-import { openFromDashboard, sendToTenant } from './support/signing';
+import {
+  agreeSignAndFinish,
+  openFromDashboard,
+  sendToTenant,
+} from './support/signing';
 import { makeTeam } from './support/tracking';
 
 const server = useServer();
+
+const JSON_WEB_TOKEN = /eyJ[\w-]+\./;
+
+async function rowsOf(name) {
+  const database = createAsyncStorage(name);
+  return database.getMany(await database.getAllKeys());
+}
 
 const consentButton = () =>
   screen.findByRole('button', { name: 'Agree and continue' });
@@ -108,9 +119,7 @@ describe('when the server ends the sign-in', () => {
   it("the account's lists leave the phone", async () => {
     const { userId } = await lapseWhileSigning();
 
-    expect(await createAsyncStorage(`replies-${userId}`).getAllKeys()).toEqual(
-      [],
-    );
+    expect(await rowsOf(`replies-${userId}`)).toEqual({});
   });
 
   it('the next account starts at its own empty Home', async () => {
@@ -140,6 +149,21 @@ describe('when the server ends the sign-in', () => {
 
     expect(await screen.findByText('Your sign-in has ended')).toBeOnTheScreen();
   });
+});
+
+it('puts no token into AsyncStorage while a document is signed', async () => {
+  const request = await sendToTenant(server);
+  const { keychain } = await openFromDashboard(server, request);
+  await agreeSignAndFinish();
+
+  const { id } = request.account.user;
+  const stored = JSON.stringify(
+    await Promise.all(['device', `account-${id}`, `replies-${id}`].map(rowsOf)),
+  );
+
+  expect(stored).toContain('Lease');
+  expect(stored).not.toMatch(JSON_WEB_TOKEN);
+  expect(stored).not.toContain(keychain.get('refresh-token'));
 });
 
 it.each([

@@ -36,7 +36,7 @@ function whatShowsIt(
   return tagsShowing(documentId);
 }
 
-const documentsApi = api.injectEndpoints({
+export const documentsApi = api.injectEndpoints({
   endpoints: build => ({
     documents: build.infiniteQuery<List<DocumentSummary>, ListRequest, Cursor>({
       infiniteQueryOptions: BY_CURSOR,

@@ -7,12 +7,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
 import { Input } from '../../components/Input';
+import { Text } from '../../components/Text';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useLogInMutation } from '../../reducers/accountApi';
 import { useAppSelector } from '../../reducers/hooks';
 import type { ScreenProps } from '../../routes/types';
 import { AuthFrame } from './components/AuthFrame';
-import { Text } from '../../components/Text';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');

@@ -52,3 +52,8 @@ export function isWithdrawal(error: unknown): boolean {
   const { status } = toApiError(error);
   return status === 403 || status === 404 || status === 410;
 }
+
+/** No reply, a fault, a lapsed sign-in and a rate limit all pass by themselves. */
+export function isWorthRetrying({ status }: ApiError): boolean {
+  return status === null || status >= 500 || [401, 408, 429].includes(status);
+}

@@ -1,5 +1,8 @@
+import type { DocumentDetail } from '@paraph/domain/schemas/documents';
+
 import { RequestFailure } from '../../core/http/apiError';
 import { i18n } from '../../i18n';
+import { documentsApi } from '../documentsApi';
 import type { AppStore } from '../store';
 import type { AppThunk } from '../types';
 import { draftSettled } from './draftQueue';
@@ -15,8 +18,15 @@ function notSent(message: string): RequestFailure {
 
 function postSend(draft: LocalDraft): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
-    await http.request({ url: `/documents/${draft.id}/send`, method: 'POST' });
+    const sent = await http.request<DocumentDetail>({
+      url: `/documents/${draft.id}/send`,
+      method: 'POST',
+    });
     dispatch(refreshLists(draft));
+    // The next screen would otherwise open on its saved reply, which says Draft.
+    await dispatch(
+      documentsApi.util.upsertQueryData('document', sent.id, sent),
+    );
   };
 }
 

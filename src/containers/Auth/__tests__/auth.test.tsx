@@ -114,6 +114,7 @@ describe('by magic link', () => {
     expect(
       await screen.findByRole('button', { name: 'Send the link' }),
     ).toBeOnTheScreen();
+    expect(screen.queryByText('Try again')).toBeNull();
   });
 });
 

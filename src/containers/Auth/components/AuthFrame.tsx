@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
@@ -9,7 +10,6 @@ import { IconButton } from '../../../components/IconButton';
 import { Mark } from '../../../components/Mark';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { clsx } from 'clsx';
 
 // Under this height, the band shrinks to leave the form its room.
 const SHORT_SCREEN = 740;

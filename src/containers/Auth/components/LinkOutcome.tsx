@@ -1,9 +1,13 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { useTask } from '../../../hooks/useTask';
+import {
+  type ApiError,
+  isWorthRetrying,
+  toApiError,
+} from '../../../core/http/apiError';
 
 interface LinkOutcomeProps {
   spend: () => Promise<unknown>;
@@ -14,7 +18,13 @@ interface LinkOutcomeProps {
 /** Spends the mailed link that opened the screen. */
 export function LinkOutcome({ spend, children }: LinkOutcomeProps): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const { run, failure } = useTask(spend);
+  const [failure, setFailure] = useState<ApiError | null>(null);
+
+  function run(): void {
+    setFailure(null);
+    spend().catch((error: unknown) => setFailure(toApiError(error)));
+  }
+
   const spendOnce = useEffectEvent(run);
   useEffect(() => spendOnce(), []);
 
@@ -25,8 +35,12 @@ export function LinkOutcome({ spend, children }: LinkOutcomeProps): ReactNode {
     <>
       <Banner
         tone='danger'
-        title={failure}
-        action={{ label: t('common:retry'), onPress: run }}
+        title={failure.message}
+        action={
+          isWorthRetrying(failure)
+            ? { label: t('common:retry'), onPress: run }
+            : undefined
+        }
       />
       {children}
     </>

@@ -221,3 +221,20 @@ describe('the draft', () => {
     expect(await screen.findByText(`${account.name} (you)`)).toBeOnTheScreen();
   });
 });
+
+describe('a server with no SMS gateway', () => {
+  const withoutSms = useServer({ sms: false });
+
+  it('offers no SMS code', async () => {
+    await openDraft(withoutSms, {
+      recipients: [recipient({ authType: 'sms_otp', phone: '+12025550100' })],
+    });
+
+    await tap('Example Tenant');
+
+    await screen.findByRole('radio', { name: 'Email code' });
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: 'SMS code' })).toBeNull(),
+    );
+  });
+});

@@ -52,6 +52,16 @@ it('sets the expiry from the calendar, and keeps the alert before it', async () 
   await expectOnServer({ expiresInDays: 3, alertDaysBefore: 2 });
 });
 
+it('says so if the document went out while the phone was offline', async () => {
+  const { app, account, draft } = await openReview();
+  await act(app.network.goOffline);
+  await account.post(`/documents/${draft.id}/send`);
+
+  await act(app.network.restore);
+
+  expect(await screen.findByText('Already sent')).toBeOnTheScreen();
+});
+
 it('sets how often reminders go out', async () => {
   const { expectOnServer } = await openReview();
 
