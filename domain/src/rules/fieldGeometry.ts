@@ -28,6 +28,7 @@ const DEFAULT_SIZES: Record<FieldType, Size> = {
 
 const MIN_SIDE_POINTS = 10;
 const A3_SHORT_SIDE_POINTS = 842;
+const MAX_GROWTH = 20;
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
@@ -60,12 +61,14 @@ export function keepOnPage(box: Box): Box {
   return { x: clamp(box.x, 0, 1 - w), y: clamp(box.y, 0, 1 - h), w, h };
 }
 
+/** On a plan, or a scan with a point for each pixel, the usual sizes would be specks. */
+export function growthOn(page: PageSize): number {
+  const shortSide = Math.min(page.width, page.height);
+  return clamp(shortSide / A3_SHORT_SIDE_POINTS, 1, MAX_GROWTH);
+}
+
 export function placeBox(type: FieldType, centre: Point, page: PageSize): Box {
-  // On a poster or a plan, a field of the usual size would be a speck.
-  const growth = Math.max(
-    1,
-    Math.min(page.width, page.height) / A3_SHORT_SIDE_POINTS,
-  );
+  const growth = growthOn(page);
   const w = (DEFAULT_SIZES[type].width * growth) / page.width;
   const h = (DEFAULT_SIZES[type].height * growth) / page.height;
   return keepOnPage({ x: centre.x - w / 2, y: centre.y - h / 2, w, h });

@@ -37,6 +37,11 @@ export const TYPED_SIGNATURE: TextStyle = {
 
 const SIZE_STEP = 0.5;
 
+/** On an oversized page text may be larger, but may still shrink as far. */
+export function grown(style: TextStyle, growth = 1): TextStyle {
+  return { ...style, maxSize: Math.round(style.maxSize * growth) };
+}
+
 /**
  * The largest size at which a text fits a field, or null if even the smallest
  * does not. `countLines` says how many lines the text takes at a size and

@@ -1,5 +1,5 @@
-import { sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
-import { checkMark, FIELD_TEXT } from '@paraph/domain/rules/fieldText';
+import { growthOn, sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
+import { checkMark, FIELD_TEXT, grown } from '@paraph/domain/rules/fieldText';
 import type { Field, FieldValue } from '@paraph/domain/schemas/documents';
 import type { ReactNode } from 'react';
 
@@ -22,10 +22,11 @@ export function FieldValueView({
   page,
 }: FieldValueViewProps): ReactNode {
   const size = sizeInPoints(field, page.points);
+  const growth = growthOn(page.points);
   const room = { size, magnification: page.magnification };
 
   if (typeof value !== 'string') {
-    return <SignatureView signature={value} {...room} />;
+    return <SignatureView signature={value} growth={growth} {...room} />;
   }
   if (field.type === 'checkbox') {
     return value === 'true' && <InkView ink={checkMark(size)} {...room} />;
@@ -33,7 +34,7 @@ export function FieldValueView({
   return (
     <FittedText
       text={value}
-      setting={FIELD_TEXT}
+      setting={grown(FIELD_TEXT, growth)}
       fontFamily={FONTS.medium}
       {...room}
     />

@@ -1,5 +1,5 @@
 import { HANDWRITING_FONTS } from '@paraph/domain/look/handwriting';
-import { TYPED_SIGNATURE } from '@paraph/domain/rules/fieldText';
+import { grown, TYPED_SIGNATURE } from '@paraph/domain/rules/fieldText';
 import { fitInk, type Size } from '@paraph/domain/rules/ink';
 import type { Signature, Strokes } from '@paraph/domain/schemas/signatures';
 import { type ReactNode, useMemo } from 'react';
@@ -32,6 +32,8 @@ interface SignatureViewProps {
   /** On a page, the field in points. Elsewhere, the room on screen. */
   size: Size;
   magnification?: number;
+  /** How oversized the page is. */
+  growth?: number;
 }
 
 /** In the pen's colour, so it belongs on a paper ground in both themes. */
@@ -39,6 +41,7 @@ export function SignatureView({
   signature,
   size,
   magnification = 1,
+  growth,
 }: SignatureViewProps): ReactNode {
   return signature.kind === 'drawn' ? (
     <DrawnSignature
@@ -49,7 +52,7 @@ export function SignatureView({
   ) : (
     <FittedText
       text={signature.text}
-      setting={TYPED_SIGNATURE}
+      setting={grown(TYPED_SIGNATURE, growth)}
       fontFamily={HANDWRITING_FONTS[signature.font]}
       size={size}
       magnification={magnification}

@@ -1,5 +1,5 @@
 import { type PDF, PdfName, type PdfRef } from '@libpdf/core';
-import { sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
+import { growthOn, sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
 import { checkMark } from '@paraph/domain/rules/fieldText';
 import { groupByPage } from '@paraph/domain/rules/groupByPage';
 import type { Bounds, Size } from '@paraph/domain/rules/ink';
@@ -36,7 +36,7 @@ export function drawFields(pdf: PDF, fonts: FontSet, fields: Field[]): void {
     const size = displayedSize(frame);
     const canvas = new Canvas(fonts);
     for (const field of onPage) {
-      drawField(canvas, field, boundsOf(field, size), signatures);
+      drawField(canvas, field, size, signatures);
     }
     overlayPage(pdf, page, store(pdf, canvas, size, displayToPage(frame)));
   }
@@ -44,18 +44,22 @@ export function drawFields(pdf: PDF, fonts: FontSet, fields: Field[]): void {
 
 function drawField(
   canvas: Canvas,
-  { type, value }: Field,
-  box: Bounds,
+  field: Field,
+  page: PageSize,
   signatures: SignatureDrawings,
 ): void {
+  const { type, value } = field;
+  const box = boundsOf(field, page);
+  const growth = growthOn(page);
+
   if (type === 'checkbox') {
     if (value === 'true') {
       canvas.ink(checkMark(box), box);
     }
   } else if (typeof value === 'string') {
-    drawFittedText(canvas, { text: value }, box);
+    drawFittedText(canvas, { text: value }, box, growth);
   } else if (value) {
-    canvas.place(signatures.drawingOf(value, box), box);
+    canvas.place(signatures.drawingOf(value, box, growth), box);
   }
 }
 
@@ -68,13 +72,22 @@ class SignatureDrawings {
     private readonly fonts: FontSet,
   ) {}
 
-  drawingOf(signature: Signature, { width, height }: Size): PdfRef {
+  drawingOf(
+    signature: Signature,
+    { width, height }: Size,
+    growth: number,
+  ): PdfRef {
     const bySize = this.drawings.get(signature) ?? new Map<string, PdfRef>();
-    const size = `${width} ${height}`;
+    const size = `${width} ${height} ${growth}`;
     let drawing = bySize.get(size);
     if (!drawing) {
       const canvas = new Canvas(this.fonts);
-      drawSignature(canvas, signature, { left: 0, top: 0, width, height });
+      drawSignature(
+        canvas,
+        signature,
+        { left: 0, top: 0, width, height },
+        growth,
+      );
       drawing = store(this.pdf, canvas, { width, height });
       this.drawings.set(signature, bySize.set(size, drawing));
     }

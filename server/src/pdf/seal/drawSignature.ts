@@ -8,10 +8,11 @@ export function drawSignature(
   canvas: Canvas,
   signature: Signature,
   box: Bounds,
+  growth?: number,
 ): void {
   if (signature.kind === 'drawn') {
     canvas.ink(fitInk(signature.strokes, box), box);
   } else {
-    drawFittedText(canvas, signature, box);
+    drawFittedText(canvas, signature, box, growth);
   }
 }

@@ -2,6 +2,7 @@ import { lightPalette } from '@paraph/domain/look/palette';
 import {
   FIELD_TEXT,
   fitTextSize,
+  grown,
   type TextStyle,
   TYPED_SIGNATURE,
 } from '@paraph/domain/rules/fieldText';
@@ -70,11 +71,13 @@ export function drawFittedText(
   canvas: Canvas,
   value: FieldText,
   box: Bounds,
+  growth?: number,
 ): void {
   const { file, style } = settingOf(value);
   const paragraphs = shapeText(value.text, file);
 
-  let size = readableSize(paragraphs, style, box) ?? style.minSize;
+  let size =
+    readableSize(paragraphs, grown(style, growth), box) ?? style.minSize;
   let lines = placeLines(paragraphs, value, size, box);
   while (size > SMALLEST_SIZE && !lines.every(line => staysInside(line, box))) {
     size *= SHRINK;

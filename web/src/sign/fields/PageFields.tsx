@@ -1,4 +1,4 @@
-import { sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
+import { growthOn, sizeInPoints } from '@paraph/domain/rules/fieldGeometry';
 import type { Walkthrough } from '@paraph/domain/rules/walkthrough';
 import { isFilled, valueOf } from '@paraph/domain/rules/walkthroughSelectors';
 import type { DocumentDetail, Field } from '@paraph/domain/schemas/documents';
@@ -57,6 +57,7 @@ function GivenField({
       <ValueView
         type={field.type}
         value={field.value}
+        growth={growthOn(size)}
         {...sizeInPoints(field, size)}
       />
     </div>
@@ -87,6 +88,7 @@ function OwnField({ walk, size, field, onPress }: FieldProps): ReactElement {
         <ValueView
           type={field.type}
           value={value}
+          growth={growthOn(size)}
           {...sizeInPoints(field, size)}
         />
       )}

@@ -1,6 +1,7 @@
 import {
   checkMark,
   FIELD_TEXT,
+  grown,
   TYPED_SIGNATURE,
 } from '@paraph/domain/rules/fieldText';
 import {
@@ -22,6 +23,8 @@ import './ValueView.css';
 interface ValueViewProps extends Size {
   type: FieldType;
   value: FieldValue;
+  /** How oversized the page is. */
+  growth?: number;
 }
 
 function InkView({ ink, box }: { ink: Ink; box: Size }): ReactElement {
@@ -39,6 +42,7 @@ function InkView({ ink, box }: { ink: Ink; box: Size }): ReactElement {
 export const ValueView = memo(function ValueView({
   type,
   value,
+  growth,
   ...box
 }: ValueViewProps): ReactElement | null {
   if (type === 'checkbox') {
@@ -49,7 +53,7 @@ export const ValueView = memo(function ValueView({
       <FittedText
         text={value.trim()}
         family={TEXT_FAMILY}
-        style={FIELD_TEXT}
+        style={grown(FIELD_TEXT, growth)}
         box={box}
       />
     );
@@ -61,7 +65,7 @@ export const ValueView = memo(function ValueView({
     <FittedText
       text={value.text}
       family={HANDWRITING_FAMILIES[value.font]}
-      style={TYPED_SIGNATURE}
+      style={grown(TYPED_SIGNATURE, growth)}
       box={box}
     />
   );

@@ -83,6 +83,18 @@ describe('a stamped field', () => {
     },
   );
 
+  it.each(VALUES)('of type $type grows with an oversized page', async value => {
+    const blank = await pictureOf(await stamped([]));
+    const inkWidthAt = async (UserUnit: number) => {
+      const pdf = await stamped([aFilledField(value)], {
+        entries: { UserUnit },
+      });
+      return (await changedInk(blank, await pictureOf(pdf))).box!.w;
+    };
+
+    expect(await inkWidthAt(20)).toBeCloseTo(await inkWidthAt(5), 2);
+  });
+
   it('keeps the top of a drawing at the top', async () => {
     const frame: [number, number][][] = [[[0, 0]], [[100, 20]]];
     const withFrame = (...more: [number, number][][]) =>
