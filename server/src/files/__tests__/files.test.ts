@@ -54,6 +54,7 @@ describe('uploading', () => {
   it.each([
     ['photo.jpg', 'photo.jpg'],
     ['契約書 №1 🏠.PDF', '契約書 №1 🏠.PDF'],
+    ['Lease "final".pdf', 'Lease "final".pdf'],
     ['../../lease.pdf', 'lease.pdf'],
     ['   ', 'Untitled'],
     ['a'.repeat(300), 'a'.repeat(200)],
