@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
+import which from 'which';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -14,12 +13,11 @@ const STAY_OFFLINE = [
 ];
 
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(delimiter);
   const program =
     process.env.CHROMIUM_PATH ??
-    PROGRAM_NAMES.flatMap(name =>
-      folders.map(folder => join(folder, name)),
-    ).find(path => existsSync(path));
+    PROGRAM_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
 
   if (!program) {
     throw new Error(

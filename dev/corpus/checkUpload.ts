@@ -3,8 +3,8 @@ import type { UploadedFile } from '@paraph/domain/schemas/files';
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
-import { waitUntil } from '../../server/src/__tests__/support/waitUntil';
 import { type Account, bodyOf } from '../accounts';
+import { converted } from '../uploads';
 import type { Entry } from './manifest';
 
 const CAUSES = { 'refuse-password': /password/i, 'refuse-dynamic-xfa': /XFA/ };
@@ -43,10 +43,7 @@ async function upload(
   if ('message' in body) {
     return body.message;
   }
-  const file = await waitUntil('the conversion', async () => {
-    const latest = await bodyOf(owner.get<UploadedFile>(`/files/${body.id}`));
-    return latest.status === 'processing' ? undefined : latest;
-  });
+  const file = await converted(owner, body);
   return file.error ?? file;
 }
 

@@ -1,9 +1,9 @@
-import type { Suggestion, UploadedFile } from '@paraph/domain/schemas/files';
+import type { Suggestion } from '@paraph/domain/schemas/files';
 import { randomUUID } from 'node:crypto';
 
 import { type Account, bodyOf } from '../accounts';
 import { type ContractOptions, makeContractPdf } from '../samples/contractPdf';
-import { waitUntil } from '../waitUntil';
+import { uploadFile } from '../uploads';
 
 interface UploadedContract {
   fileId: string;
@@ -19,12 +19,7 @@ export async function uploadContract(
     name: `${contract.title}.pdf`,
     bytes: await makeContractPdf(contract),
   };
-  const { id } = await bodyOf(owner.upload<UploadedFile>('/files', [part]));
-  await waitUntil(`${part.name} to be ready`, async () => {
-    const file = await bodyOf(owner.get<UploadedFile>(`/files/${id}`));
-    return file.status === 'ready';
-  });
-
+  const { id } = await uploadFile(owner, [part]);
   const { items } = await bodyOf(
     owner.get<{ items: Suggestion[] }>(`/files/${id}/suggestions`),
   );

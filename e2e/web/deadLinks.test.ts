@@ -1,9 +1,6 @@
 import { describe, it } from 'vitest';
 
-import {
-  bodyOf,
-  uniqueEmail,
-} from '../../server/src/__tests__/support/accounts';
+import { bodyOf, uniqueEmail } from '../../dev/accounts';
 import { aRecipient } from '../../server/src/documents/__tests__/support/drafts';
 import {
   openSigning,

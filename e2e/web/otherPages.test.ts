@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { uniqueEmail } from '../../dev/accounts';
 import { makeContractPdf } from '../../dev/samples/contractPdf';
-import { uniqueEmail } from '../../server/src/__tests__/support/accounts';
 import {
   sendDocument,
   untilCompleted,

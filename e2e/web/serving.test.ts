@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { signUp } from '../../server/src/__tests__/support/accounts';
+import { signUp } from '../../dev/accounts';
 import { useTestServer } from '../../server/src/__tests__/support/useTestServer';
 import {
   aRecipient,

@@ -1,11 +1,8 @@
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { beforeAll, expect, onTestFinished } from 'vitest';
 
+import { type Account, signUp } from '../../../dev/accounts';
 import { launchChromium } from '../../../dev/chromium';
-import {
-  type Account,
-  signUp,
-} from '../../../server/src/__tests__/support/accounts';
 import { useTestServer } from '../../../server/src/__tests__/support/useTestServer';
 import { sendDocument } from '../../../server/src/documents/__tests__/support/drafts';
 import { invitationToken } from '../../../server/src/documents/__tests__/support/signing';

@@ -5,10 +5,10 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { bodyOf, signUp } from '../../../dev/accounts';
 import { makeContractPdf } from '../../../dev/samples/contractPdf';
 import { signAs } from '../documents/__tests__/support/signing';
 import { repoPath } from '../platform/repoPath';
-import { bodyOf, signUp } from './support/accounts';
 import { useTestServer } from './support/useTestServer';
 
 const server = useTestServer();

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { bodyOf, signUp } from './support/accounts';
+import { bodyOf, signUp } from '../../../dev/accounts';
+import { waitUntil } from '../../../dev/waitUntil';
 import { refusal } from './support/refusal';
 import { useTestServer } from './support/useTestServer';
-import { waitUntil } from './support/waitUntil';
 
 const server = useTestServer();
 

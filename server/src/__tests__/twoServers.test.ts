@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
+import { signUp } from '../../../dev/accounts';
+import { waitUntil } from '../../../dev/waitUntil';
 import { inTransaction } from '../platform/database/database';
 import { withConnection } from '../platform/database/withConnection';
 import { defineQueue } from '../platform/jobs/queue';
-import { signUp } from './support/accounts';
 import { waitForIdleJobs } from './support/jobControl';
 import { listen } from './support/live';
 import { createSite, serveSite } from './support/testServer';
-import { waitUntil } from './support/waitUntil';
 
 let site, one, other;
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
+import { waitUntil } from '../../../../dev/waitUntil';
 import { defineQueue } from '../../platform/jobs/queue';
 import type { Services } from '../../platform/services';
-import { waitUntil } from './waitUntil';
 
 /** Waits until no job runs or is due. One that waits for a retry is not due. */
 export async function waitForIdleJobs({ db }: Services) {

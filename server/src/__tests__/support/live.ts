@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../../../dev/waitUntil';
 
 /** Connects as the app does. Rejects if the server turns the token down. */
 export async function listen({ url }: { url: string }, token: string) {

@@ -2,7 +2,7 @@ import { MAX_API_KEYS } from '@paraph/domain/schemas/integrations';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { databaseText } from '../../__tests__/support/databaseText';
 import { listen } from '../../__tests__/support/live';
 import { refusal } from '../../__tests__/support/refusal';

@@ -1,7 +1,7 @@
 import { later } from '@paraph/domain/rules/time';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { type Account, signUp } from '../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { meetDeadlines } from '../meetDeadlines';
 import {

@@ -1,8 +1,9 @@
 import { parse } from 'content-disposition';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { type Account, signUp } from '../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
+import { verdictOn } from '../../sealing/__tests__/support/sealed';
 import {
   aField,
   aRecipient,
@@ -20,11 +21,6 @@ beforeAll(async () => {
   owner = await signUp(server);
 });
 
-async function verdictOn({ bytes }) {
-  return (await server.api.upload('/verify', [{ name: 'copy.pdf', bytes }]))
-    .body.result;
-}
-
 describe.each(['file', 'audit'])('/%s', part => {
   it('gives both sides of a completed document a sealed PDF', async () => {
     const { id, recipients } = await sendDocument(owner);
@@ -32,9 +28,8 @@ describe.each(['file', 'audit'])('/%s', part => {
     await untilCompleted(owner, id);
 
     for (const party of [owner, signer]) {
-      expect(await verdictOn(await party.get(`/documents/${id}/${part}`))).toBe(
-        'authentic',
-      );
+      const { bytes } = await party.get(`/documents/${id}/${part}`);
+      expect(await verdictOn(server, bytes)).toBe('authentic');
     }
   });
 

@@ -2,7 +2,7 @@ import { later } from '@paraph/domain/rules/time';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { type Account, bodyOf, signUp } from '../../__tests__/support/accounts';
+import { type Account, bodyOf, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { readDocument } from './support/drafts';
 

@@ -1,10 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 
-import {
-  type Account,
-  signUp,
-  uniqueEmail,
-} from '../../__tests__/support/accounts';
+import { type Account, signUp, uniqueEmail } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { meetDeadlines } from '../meetDeadlines';
 import {

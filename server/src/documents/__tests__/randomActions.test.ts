@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { signUp } from '../../__tests__/support/accounts';
+import { signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { chainHead } from '../../audit/chain';
 import { loadEvents } from '../../audit/loadEvents';

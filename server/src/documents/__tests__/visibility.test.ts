@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { type Account, signUp } from '../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { addMember, createTeam } from '../../teams/__tests__/support';
 import {

@@ -3,8 +3,8 @@ import { MAX_FILE_BYTES } from '@paraph/domain/limits';
 import { createHash } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { type Account, signUp } from '../../../../dev/accounts';
 import { makeContractPdf } from '../../../../dev/samples/contractPdf';
-import { type Account, signUp } from '../../__tests__/support/accounts';
 import { refusal } from '../../__tests__/support/refusal';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { saveDraft } from '../../documents/__tests__/support/drafts';

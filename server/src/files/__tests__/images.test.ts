@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
 
-import { type Account, signUp } from '../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { findReadyFile } from '../readyFile';
 import { send, settled, upload } from './support/uploads';

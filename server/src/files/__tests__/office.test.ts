@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { type Account, signUp } from '../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {
   docx,

@@ -1,11 +1,7 @@
-import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import {
-  type Account,
-  signUp,
-  uniqueEmail,
-} from '../../__tests__/support/accounts';
+import { type Account, signUp, uniqueEmail } from '../../../../dev/accounts';
+import { databaseText } from '../../__tests__/support/databaseText';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {
   aRecipient,
@@ -30,15 +26,6 @@ beforeAll(async () => {
 async function invitationWith(overrides = {}) {
   const { recipients } = await sendDocument(owner, overrides);
   return server.inbox.next(recipients[0].email);
-}
-
-/** Every row of every table, the job queue's included. */
-async function dumpDatabase() {
-  const { rows } = await sql`
-    select query_to_xml(format('table %I.%I', schemaname, tablename), true, false, '')
-    from pg_tables where schemaname in ('public', 'pgboss')
-  `.execute(server.services.db);
-  return JSON.stringify(rows);
 }
 
 describe('an invitation', () => {
@@ -95,7 +82,7 @@ it('keeps links and codes out of the database, the log and what the sender reads
   const { code } = await server.inbox.next(recipients[0].email, /signing code/);
 
   const readable = [
-    await dumpDatabase(),
+    await databaseText(server),
     ...server.logLines,
     JSON.stringify(await readDocument(owner, id)),
   ].join();

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
-import { type Account, bodyOf, signUp } from '../../__tests__/support/accounts';
+import { type Account, bodyOf, signUp } from '../../../../dev/accounts';
+import { waitUntil } from '../../../../dev/waitUntil';
 import { listen } from '../../__tests__/support/live';
 import { useTestServer } from '../../__tests__/support/useTestServer';
-import { waitUntil } from '../../__tests__/support/waitUntil';
 import {
   aRecipient,
   saveDraft,

@@ -2,8 +2,8 @@ import { PDF } from '@libpdf/core';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { type Account, signUp } from '../../../../dev/accounts';
 import { makeContractPdf } from '../../../../dev/samples/contractPdf';
-import { type Account, signUp } from '../../__tests__/support/accounts';
 import { refusal } from '../../__tests__/support/refusal';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {

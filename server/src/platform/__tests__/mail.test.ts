@@ -1,9 +1,9 @@
 import { SMTPServer } from 'smtp-server';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
+import { uniqueEmail } from '../../../../dev/accounts';
 import { listenOnLoopback } from '../../../../dev/listen';
 import { Inbox } from '../../../../dev/standIns/inbox';
-import { uniqueEmail } from '../../__tests__/support/accounts';
 import { createLog } from '../log';
 import { createSmtpMailer } from '../mail/smtpMailer';
 

@@ -1,7 +1,7 @@
 import type { SavedSignature } from '@paraph/domain/schemas/signatures';
 import { expect, it } from 'vitest';
 
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { DRAWN_SIGNATURE } from '../../documents/__tests__/support/signing';
 

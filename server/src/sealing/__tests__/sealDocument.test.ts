@@ -5,8 +5,8 @@ import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { makeContractPdf } from '../../../../dev/samples/contractPdf';
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { chainHead } from '../../audit/chain';
 import { loadEvents } from '../../audit/loadEvents';

@@ -1,16 +1,16 @@
 import { PDF } from '@libpdf/core';
 import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { signUp } from '../../../../dev/accounts';
 import {
   type Authority,
   startAuthority,
 } from '../../../../dev/standIns/authority/authority';
-import { signUp } from '../../__tests__/support/accounts';
+import { waitUntil } from '../../../../dev/waitUntil';
 import {
   startTestServer,
   type TestServer,
 } from '../../__tests__/support/testServer';
-import { waitUntil } from '../../__tests__/support/waitUntil';
 import {
   actionsIn,
   readDocument,

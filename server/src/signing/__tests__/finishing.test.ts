@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { type Account, bodyOf, signUp } from '../../__tests__/support/accounts';
+import { type Account, bodyOf, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {
   aField,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { refusal } from '../../__tests__/support/refusal';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { refusal } from '../../__tests__/support/refusal';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import { addMember, createTeam, invite } from './support';

@@ -1,4 +1,4 @@
-import { type Account, bodyOf, signUp } from '../../__tests__/support/accounts';
+import { type Account, bodyOf, signUp } from '../../../../dev/accounts';
 import type { TestServer } from '../../__tests__/support/testServer';
 
 /** Gives the admin of a new team. */

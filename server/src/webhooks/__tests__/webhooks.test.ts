@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { bodyOf, signUp } from '../../__tests__/support/accounts';
+import { bodyOf, signUp } from '../../../../dev/accounts';
 import { databaseText } from '../../__tests__/support/databaseText';
 import { startReceiver } from '../../__tests__/support/receiver';
 import { refusal } from '../../__tests__/support/refusal';

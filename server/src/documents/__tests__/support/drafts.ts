@@ -1,15 +1,11 @@
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { DraftInput } from '@paraph/domain/schemas/drafts';
-import type { UploadedFile } from '@paraph/domain/schemas/files';
 import { randomUUID } from 'node:crypto';
 
+import { type Account, bodyOf, uniqueEmail } from '../../../../../dev/accounts';
 import { makeContractPdf } from '../../../../../dev/samples/contractPdf';
-import {
-  type Account,
-  bodyOf,
-  uniqueEmail,
-} from '../../../__tests__/support/accounts';
-import { waitUntil } from '../../../__tests__/support/waitUntil';
+import { uploadFile } from '../../../../../dev/uploads';
+import { waitUntil } from '../../../../../dev/waitUntil';
 
 export type RecipientInput = DraftInput['recipients'][number];
 export type FieldInput = DraftInput['fields'][number];
@@ -46,13 +42,7 @@ export function aField(
 
 /** Answers with the file's id once it is ready. */
 export async function uploadPdf(owner: Account, bytes: Uint8Array) {
-  const { id } = await bodyOf(
-    owner.upload<UploadedFile>('/files', [{ name: 'lease.pdf', bytes }]),
-  );
-  await waitUntil('the file to be ready', async () => {
-    const { status } = await bodyOf(owner.get<UploadedFile>(`/files/${id}`));
-    return status === 'ready';
-  });
+  const { id } = await uploadFile(owner, [{ name: 'lease.pdf', bytes }]);
   return id;
 }
 

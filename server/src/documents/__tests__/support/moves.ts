@@ -2,7 +2,7 @@ import { later } from '@paraph/domain/rules/time';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type { Recipient } from '@paraph/domain/schemas/recipients';
 
-import { type Account, uniqueEmail } from '../../../__tests__/support/accounts';
+import { type Account, uniqueEmail } from '../../../../../dev/accounts';
 import type { TestServer } from '../../../__tests__/support/testServer';
 import { signingLink } from '../../../signing/signingLink';
 import { meetDeadlines } from '../../meetDeadlines';

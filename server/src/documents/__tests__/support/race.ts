@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
+import { waitUntil } from '../../../../../dev/waitUntil';
 import type { TestServer } from '../../../__tests__/support/testServer';
-import { waitUntil } from '../../../__tests__/support/waitUntil';
 import { inTransaction } from '../../../platform/database/database';
 import { lockDocument } from '../../loadDocument';
 

@@ -5,8 +5,8 @@ import type {
   SigningToken,
 } from '@paraph/domain/schemas/signing';
 
+import { type Account, bodyOf } from '../../../../../dev/accounts';
 import { ApiClient } from '../../../../../dev/apiClient';
-import { type Account, bodyOf } from '../../../__tests__/support/accounts';
 import type { TestServer } from '../../../__tests__/support/testServer';
 import { readDocument } from './drafts';
 

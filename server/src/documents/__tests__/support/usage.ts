@@ -1,4 +1,4 @@
-import type { Account } from '../../../__tests__/support/accounts';
+import type { Account } from '../../../../../dev/accounts';
 import type { TestServer } from '../../../__tests__/support/testServer';
 
 /** For an account that has sent nothing this year. */

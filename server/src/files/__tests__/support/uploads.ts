@@ -1,5 +1,5 @@
-import type { Account } from '../../../__tests__/support/accounts';
-import { waitUntil } from '../../../__tests__/support/waitUntil';
+import type { Account } from '../../../../../dev/accounts';
+import { converted } from '../../../../../dev/uploads';
 
 export function send(owner: Account, files: Uint8Array[], query = '') {
   return owner.upload(
@@ -10,15 +10,7 @@ export function send(owner: Account, files: Uint8Array[], query = '') {
 
 /** The file of a reply, once it is ready or has failed. */
 export async function settled(owner: Account, reply: Promise<{ body }>) {
-  let file = (await reply).body;
-  await waitUntil('the conversion to end', async () => {
-    file =
-      file.status === 'processing'
-        ? (await owner.get(`/files/${file.id}`)).body
-        : file;
-    return file.status !== 'processing';
-  });
-  return file;
+  return converted(owner, (await reply).body);
 }
 
 export function upload(owner: Account, ...files: Uint8Array[]) {

@@ -1,6 +1,6 @@
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 
-import { type Account, bodyOf } from '../../../__tests__/support/accounts';
+import { type Account, bodyOf } from '../../../../../dev/accounts';
 
 /** A whole list, read two rows at a time by its cursors. */
 export async function listAll(

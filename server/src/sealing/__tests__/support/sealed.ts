@@ -2,7 +2,7 @@ import { PDF } from '@libpdf/core';
 import type { DraftInput } from '@paraph/domain/schemas/drafts';
 import type { Verdict } from '@paraph/domain/schemas/signing';
 
-import { type Account, signUp } from '../../../__tests__/support/accounts';
+import { type Account, signUp } from '../../../../../dev/accounts';
 import type { TestServer } from '../../../__tests__/support/testServer';
 import {
   aRecipient,
