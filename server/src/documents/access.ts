@@ -14,12 +14,9 @@ import type { RecipientRow } from '../platform/database/tables/documents';
 import { notFound, Refusal } from '../platform/refusal';
 import type { DocumentSnapshot } from './loadDocument';
 import { PHASE_MESSAGES, wrongStatus } from './refusals';
-import {
-  isOnSendersSide,
-  type StoredDocument,
-  toSummary,
-  viewerOf,
-} from './toSummary';
+import type { StoredDocument } from './storedDocument';
+import { toSummary } from './toSummary';
+import { isOnSendersSide, viewerOf } from './viewer';
 
 export function recipientById(
   { recipients }: StoredDocument,

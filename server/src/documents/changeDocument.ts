@@ -5,7 +5,7 @@ import type { Services } from '../platform/services';
 import { queueWebhooks } from '../webhooks/queueWebhooks';
 import type { DocumentChange } from './change';
 import { lockDocument } from './loadDocument';
-import type { StoredDocument } from './toSummary';
+import type { StoredDocument } from './storedDocument';
 
 type Action<Result> = (change: DocumentChange) => Result | Promise<Result>;
 

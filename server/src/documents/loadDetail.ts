@@ -17,7 +17,7 @@ import { summaryFor } from './access';
 import { type DocumentContent, loadContent } from './loadContent';
 import type { DocumentSnapshot } from './loadDocument';
 import { thinInk } from './thinInk';
-import { isOnSendersSide } from './toSummary';
+import { isOnSendersSide } from './viewer';
 
 const NO_CONTENT: DocumentContent = { pages: [], fields: [] };
 

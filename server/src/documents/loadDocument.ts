@@ -2,7 +2,7 @@ import type { Db, Tx } from '../platform/database/database';
 import type { DocumentRow } from '../platform/database/tables/documents';
 import { notFound } from '../platform/refusal';
 import type { Services } from '../platform/services';
-import type { StoredDocument } from './toSummary';
+import type { StoredDocument } from './storedDocument';
 
 /** A document as it stands at one moment, which is what the rules judge. */
 export interface DocumentSnapshot extends StoredDocument {

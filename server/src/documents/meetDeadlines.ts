@@ -9,7 +9,7 @@ import type { Services } from '../platform/services';
 import { type DocumentChange, setStatus, updateDocument } from './change';
 import { changeDocument } from './changeDocument';
 import { scheduleNextReminder, sendReminder } from './remindRecipients';
-import { partiesOf } from './toSummary';
+import { partiesOf } from './storedDocument';
 
 /**
  * Does whatever has fallen due, however long ago. Each deadline is cleared in

@@ -1,8 +1,4 @@
-import type { Parties } from '@paraph/domain/rules/parties';
-import { isInvited } from '@paraph/domain/rules/signingOrder';
 import { isExpiringSoon, phaseOf } from '@paraph/domain/rules/status';
-import type { User } from '@paraph/domain/schemas/accounts';
-import type { Person } from '@paraph/domain/schemas/common';
 import type {
   Attention,
   DocumentSummary,
@@ -10,76 +6,12 @@ import type {
 } from '@paraph/domain/schemas/documents';
 import type { Recipient } from '@paraph/domain/schemas/recipients';
 
-import type {
-  DocumentRow,
-  RecipientRow,
-} from '../platform/database/tables/documents';
-
-export interface StoredDocument {
-  document: DocumentRow;
-  /** In the order of the sender's list. */
-  recipients: RecipientRow[];
-}
-
-// A list selects only these columns.
-export type SummaryDocumentRow = Pick<
-  DocumentRow,
-  | 'id'
-  | 'ownerId'
-  | 'teamId'
-  | 'senderName'
-  | 'senderEmail'
-  | 'title'
-  | 'status'
-  | 'finalising'
-  | 'sealFailing'
-  | 'enforceOrder'
-  | 'pageCount'
-  | 'createdAt'
-  | 'updatedAt'
-  | 'sentAt'
-  | 'expiresAt'
-  | 'completedAt'
->;
-export type SummaryRecipientRow = Pick<
-  RecipientRow,
-  Exclude<keyof Recipient, 'hasAccessCode'> | 'accessCodeHash'
->;
-
-interface SummaryRows {
-  document: SummaryDocumentRow;
-  recipients: SummaryRecipientRow[];
-}
-
-export function senderOf(document: SummaryDocumentRow): Person {
-  return { name: document.senderName, email: document.senderEmail };
-}
-
-export function partiesOf(stored: StoredDocument): Parties<RecipientRow> {
-  return { sender: senderOf(stored.document), recipients: stored.recipients };
-}
-
-export function viewerOf(
-  { document, recipients }: SummaryRows,
-  user: Pick<User, 'id' | 'email' | 'emailConfirmed' | 'teamId' | 'role'>,
-): Viewer {
-  const own = recipients.find(
-    recipient => recipient.email === user.email && isInvited(recipient),
-  );
-  return {
-    isOwner: document.ownerId === user.id,
-    isTeamAdmin:
-      user.role === 'admin' &&
-      user.teamId !== null &&
-      user.teamId === document.teamId,
-    recipientId: own && user.emailConfirmed ? own.id : null,
-  };
-}
-
-/** The sender's side sees everyone's phone, IP and device. */
-export function isOnSendersSide(viewer: Viewer): boolean {
-  return viewer.isOwner || viewer.isTeamAdmin;
-}
+import {
+  senderOf,
+  type SummaryRecipientRow,
+  type SummaryRows,
+} from './storedDocument';
+import { isOnSendersSide } from './viewer';
 
 function toRecipient(row: SummaryRecipientRow, viewer: Viewer): Recipient {
   const seesAll = isOnSendersSide(viewer) || row.id === viewer.recipientId;
@@ -113,7 +45,11 @@ function attentionFor(
     attention.add('seal_failing');
   }
   if (isOnSendersSide(viewer) && phaseOf(document, now) === 'in_progress') {
-    recipients.forEach(({ problem }) => problem && attention.add(problem));
+    for (const { problem } of recipients) {
+      if (problem) {
+        attention.add(problem);
+      }
+    }
   }
   return [...attention];
 }

@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 import type { FileUpdate } from '../platform/database/tables/files';
 import type { Services } from '../platform/services';
 import { convertFile } from './convertFile';
-import { REPLY_COLUMNS, readFile } from './fileRows';
+import { REPLY_COLUMNS, readFileReply } from './fileRows';
 import { conversionQueue } from './queues';
 
 const BRIEF_WAIT_MS = 3000;
@@ -29,7 +29,7 @@ export async function followConversion(
     milliseconds: BRIEF_WAIT_MS,
     fallback: async () => {
       await services.jobs.add(services.db, conversionQueue, { fileId });
-      return readFile(services.db, fileId);
+      return readFileReply(services.db, fileId);
     },
   });
 }
@@ -64,5 +64,5 @@ async function recordOutcome(
     .where('status', '=', 'processing')
     .returning(REPLY_COLUMNS)
     .executeTakeFirst();
-  return file ?? readFile(db, fileId);
+  return file ?? readFileReply(db, fileId);
 }

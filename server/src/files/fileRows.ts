@@ -33,7 +33,7 @@ export async function insertFile(
     .execute();
 }
 
-export function readFile(db: Db, fileId: string): Promise<UploadedFile> {
+export function readFileReply(db: Db, fileId: string): Promise<UploadedFile> {
   return db
     .selectFrom('files')
     .select(REPLY_COLUMNS)

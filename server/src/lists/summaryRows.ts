@@ -1,12 +1,12 @@
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 import { sql } from 'kysely';
 
-import {
-  type SummaryDocumentRow,
-  type SummaryRecipientRow,
-  toSummary,
-  viewerOf,
-} from '../documents/toSummary';
+import type {
+  SummaryDocumentRow,
+  SummaryRecipientRow,
+} from '../documents/storedDocument';
+import { toSummary } from '../documents/toSummary';
+import { viewerOf } from '../documents/viewer';
 import type { CallerUser } from '../platform/auth/caller';
 
 export interface SummaryRow extends SummaryDocumentRow {

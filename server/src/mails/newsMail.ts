@@ -2,7 +2,7 @@ import { CODE_MAX_ATTEMPTS } from '@paraph/domain/limits';
 
 import { nameAndEmail } from '../audit/actor';
 import { formatExpiry } from '../documents/formatExpiry';
-import { senderOf } from '../documents/toSummary';
+import { senderOf } from '../documents/storedDocument';
 import {
   headline,
   type News,

@@ -1,7 +1,7 @@
 import { phaseOf } from '@paraph/domain/rules/status';
 
 import { snapshotOf } from '../documents/loadDocument';
-import { senderOf } from '../documents/toSummary';
+import { senderOf } from '../documents/storedDocument';
 import { urgesToFinish } from '../notifications/news';
 import type { JobAttempt } from '../platform/jobs/jobs';
 import type { Services } from '../platform/services';

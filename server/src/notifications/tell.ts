@@ -3,7 +3,7 @@ import { hasFinished, isInvited } from '@paraph/domain/rules/signingOrder';
 
 import type { Actor } from '../audit/actor';
 import type { DocumentChange } from '../documents/change';
-import { partiesOf } from '../documents/toSummary';
+import { partiesOf } from '../documents/storedDocument';
 import type { RecipientRow } from '../platform/database/tables/documents';
 import type { News } from './news';
 

@@ -2,7 +2,7 @@ import type { Field } from '@paraph/domain/schemas/documents';
 
 import { loadEvents } from '../audit/loadEvents';
 import { loadContent } from '../documents/loadContent';
-import type { StoredDocument } from '../documents/toSummary';
+import type { StoredDocument } from '../documents/storedDocument';
 import { findReadyFile, type ReadyFile } from '../files/readyFile';
 import type { Db } from '../platform/database/database';
 import type { AuditEventRow } from '../platform/database/tables/documents';

@@ -2,7 +2,7 @@ import { hasFinished } from '@paraph/domain/rules/signingOrder';
 import { phaseOf } from '@paraph/domain/rules/status';
 import type { Invitation } from '@paraph/domain/schemas/signing';
 
-import { senderOf } from '../documents/toSummary';
+import { senderOf } from '../documents/storedDocument';
 import type { RecipientRow } from '../platform/database/tables/documents';
 import type { Services } from '../platform/services';
 import { findInvitee, type Invitee } from './findInvitee';

@@ -1,6 +1,6 @@
 import { nameAndEmail } from '../audit/actor';
 import { recipientById } from '../documents/access';
-import { senderOf, type StoredDocument } from '../documents/toSummary';
+import { senderOf, type StoredDocument } from '../documents/storedDocument';
 import type { SigningClaims } from '../platform/auth/signingSession';
 
 /** How a recipient reached the document, as the trail tells it. */

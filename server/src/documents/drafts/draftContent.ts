@@ -7,7 +7,7 @@ import type {
   DocumentRow,
   RecipientRow,
 } from '../../platform/database/tables/documents';
-import type { StoredDocument } from '../toSummary';
+import type { StoredDocument } from '../storedDocument';
 
 /** All that a sender sets up, apart from what has happened to it since. */
 export interface DraftContent {
