@@ -20,6 +20,7 @@ import { type Account, bodyOf } from '../accounts';
 import { type Reply, toForm } from '../apiClient';
 import type { Inbox } from '../standIns/inbox';
 import { waitUntil } from '../waitUntil';
+import { blobOfSize } from './inputs';
 
 export const TIME_CAP_MS = 180_000;
 
@@ -57,7 +58,8 @@ export function merging(file: Uint8Array, times: number): Attempt {
 }
 
 export function verifying(size: number): Attempt {
-  const form = formOf([new Uint8Array(size)]);
+  const form = new FormData();
+  form.append('file', blobOfSize(size));
   return async ({ owner }) =>
     (await bodyOf(owner.post<Verdict>('/verify', form))).result;
 }

@@ -14,7 +14,8 @@ import { type Attempt, TIME_CAP_MS } from './attempts';
 import { CASES } from './cases';
 import { highestUntil, megabytesOf, slowestStepOf } from './gauges';
 
-const MEMORY_CAP_MB = 2048;
+// A server at work with its LibreOffice, and the 1 GB that one file may add.
+const MEMORY_CAP_MB = 2560;
 const WAIT_CAP_MS = 3000;
 
 interface Measured {
@@ -44,6 +45,8 @@ async function megabytesUnderCap(): Promise<number> {
 async function measure(attempt: Attempt): Promise<Measured> {
   const place = { url: server.url, inbox: site.inbox };
   const [owner, other] = await Promise.all([signUp(place), signUp(place)]);
+  // A server's first requests are slow whatever else it is doing.
+  await slowestStepOf(other);
   const done = new AbortController();
   const start = performance.now();
   let seconds = 0;

@@ -59,3 +59,10 @@ export function wordWithParts(count: number, sizeOfEach: number): Uint8Array {
   ]);
   return docx(wordPages('Lease'), { parts: Object.fromEntries(parts) });
 }
+
+/** In pieces, because sending it in one would stall the process that keeps the time. */
+export function blobOfSize(size: number): Blob {
+  const piece = new Blob([new Uint8Array(MEGABYTE)]);
+  const pieces = Array<Blob>(Math.floor(size / MEGABYTE)).fill(piece);
+  return new Blob([...pieces, piece.slice(0, size % MEGABYTE)]);
+}

@@ -5,6 +5,7 @@ import { bodyOf } from '../../dev/accounts';
 import { listen } from '../../server/src/__tests__/support/live';
 import { saveDraft } from '../../server/src/documents/__tests__/support/drafts';
 import { inTransaction } from '../../server/src/platform/database/database';
+import { invite } from '../../server/src/teams/__tests__/support';
 import { accessTable } from './accessTable/accessTable';
 import {
   answersOf,
@@ -121,6 +122,7 @@ describe('live events', () => {
     return {
       updated: hearersOf('document:updated'),
       notified: hearersOf('notification:new'),
+      team: hearersOf('team:updated'),
     };
   }
 
@@ -137,7 +139,11 @@ describe('live events', () => {
     const save = () =>
       saveDraft(scene.owner, { recipients: [scene.lease.tenant] });
 
-    expect(await whoHears(save)).toEqual({ updated: ['owner'], notified: [] });
+    expect(await whoHears(save)).toEqual({
+      updated: ['owner'],
+      notified: [],
+      team: [],
+    });
   });
 
   it('tell only those who see a sent document of its changes', async () => {
@@ -147,6 +153,22 @@ describe('live events', () => {
     expect(await whoHears(remind)).toEqual({
       updated: ['owner', 'recipient', 'recipientWithCode', 'teamAdmin'],
       notified: ['recipient', 'recipientWithCode'],
+      team: [],
+    });
+  });
+
+  it('tell only members and confirmed invitees of a change to the team', async () => {
+    const inviteBoth = () =>
+      Promise.all(
+        [scene.stranger, scene.unconfirmed].map(({ email }) =>
+          invite(scene.founder, email),
+        ),
+      );
+
+    expect(await whoHears(inviteBoth)).toEqual({
+      updated: [],
+      notified: [],
+      team: ['owner', 'teamAdmin', 'teammate', 'stranger'],
     });
   });
 });
