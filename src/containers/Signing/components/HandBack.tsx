@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
+import { FlaggedPage } from '../../../components/FlaggedPage';
 import { FormError } from '../../../components/FormError';
 import { Header } from '../../../components/Header';
+import { HeroCard } from '../../../components/HeroCard';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useDevice } from '../../../core/device/DeviceContext';
@@ -12,8 +14,7 @@ import { useTask } from '../../../hooks/useTask';
 import { useUser } from '../../../hooks/useUser';
 import { useAppDispatch } from '../../../reducers/hooks';
 import { endSession, rememberGuest } from '../../../reducers/sessionThunks';
-import { HeroCard } from '../../../components/HeroCard';
-import { FlaggedPage } from '../../../components/FlaggedPage';
+import { Mark } from '../../../components/Mark';
 
 /** Holds the app locked until the host shows that the phone is theirs. */
 export function HandBack(): ReactNode {
@@ -37,7 +38,11 @@ export function HandBack(): ReactNode {
       <Header title={t('title')} leading='none' />
       <ScrollBody className='justify-center p-4'>
         <HeroCard
-          picture={<FlaggedPage flag='lock-outline' />}
+          picture={
+            <FlaggedPage flag='lock-outline'>
+              <Mark size={48} colour='pen' />
+            </FlaggedPage>
+          }
           eyebrow={t('handBack.eyebrow')}
           headline={t('handBack.title', { name: host.name })}
           body={t('handBack.body')}

@@ -9,6 +9,11 @@
   gap: 8px;
 }
 
+/* Its column gives it room enough, and at 320 wide its label needs all of it. */
+.decision-buttons .button-primary {
+  padding-inline: 8px;
+}
+
 .walk-bar {
   display: grid;
   gap: 6px;
