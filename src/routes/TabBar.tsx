@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useDashboardQuery } from '../reducers/dashboardApi';
 import type { TabParams } from './types';
-import { clsx } from 'clsx';
 
 type TabName = keyof TabParams;
 

@@ -1,5 +1,6 @@
 import { inSigningOrder, isAwaited } from '@paraph/domain/rules/signingOrder';
 import { type Phase, phaseOf } from '@paraph/domain/rules/status';
+import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 import type {
   Recipient,
   RecipientState,
@@ -8,13 +9,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Tone } from '../../styles/tones';
 import type { IconName } from '../Icon';
 import { PersonLine } from '../PersonLine';
 import { Pill } from '../Pill';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
-import type { Tone } from '../../styles/tones';
-import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 
 type Shown =
   | RecipientState

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Pill } from '../Pill';
-import { useSyncLook } from './useSyncLook';
 import { selectSyncState } from '../../reducers/drafts/selectors';
 import { useAppSelector } from '../../reducers/hooks';
+import { Pill } from '../Pill';
+import { useSyncLook } from './useSyncLook';
 
 /** Shows only while the server lacks something of the draft. */
 export function SyncBadge({ draftId }: { draftId: string }): ReactNode {

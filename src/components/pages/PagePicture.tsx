@@ -3,8 +3,8 @@ import type { PageSize } from '@paraph/domain/schemas/files';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 
-import { thumbnailUrl } from './pageSource';
 import { useCachedFile } from '../../hooks/useCachedFile';
+import { thumbnailUrl } from './pageSource';
 
 interface PagePictureProps {
   basePath: string;

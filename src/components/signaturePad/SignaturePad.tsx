@@ -1,5 +1,6 @@
 import type { AdoptedSignature } from '@paraph/domain/rules/walkthrough';
 import type { SavedSignature } from '@paraph/domain/schemas/signatures';
+import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -14,7 +15,6 @@ import { DrawingPad, DrawingTools } from './DrawingPad';
 import { SignatureChoice } from './SignatureChoice';
 import { TypingPad } from './TypingPad';
 import { type PadMode, useSignaturePad } from './useSignaturePad';
-import { clsx } from 'clsx';
 
 interface SignaturePadProps {
   /** What the Type tab starts with. */

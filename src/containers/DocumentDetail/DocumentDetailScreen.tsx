@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '../../components/ActionFooter';
 import { Button } from '../../components/Button';
+import { RecipientList } from '../../components/documents/RecipientList';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -11,6 +12,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useDocumentQuery } from '../../reducers/documentsApi';
@@ -24,8 +26,6 @@ import { OpenedDraft } from './components/OpenedDraft';
 import { SummaryCard } from './components/SummaryCard';
 import { useActions } from './hooks/useActions';
 import { type Offer, offersFor } from './offers';
-import { RecipientList } from '../../components/documents/RecipientList';
-import { Text } from '../../components/Text';
 
 interface DetailProps {
   document: DocumentDetail;

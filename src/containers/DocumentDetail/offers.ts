@@ -3,13 +3,13 @@ import {
   type DocumentAction,
 } from '@paraph/domain/rules/allowedActions';
 import { remindBlockedUntil } from '@paraph/domain/rules/schedule';
+import { type Phase, phaseOf } from '@paraph/domain/rules/status';
 import type { DocumentDetail } from '@paraph/domain/schemas/documents';
 
 import { turnOf } from '../../components/documents/standing';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
 import { formatRelative } from '../../utils/dates';
-import { type Phase, phaseOf } from '@paraph/domain/rules/status';
 
 /** A draft is sent from the last step of its own flow. */
 export type OfferedAction = Exclude<DocumentAction, 'send'>;

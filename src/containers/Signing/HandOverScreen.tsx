@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActionFooter } from '../../components/ActionFooter';
 import { Button } from '../../components/Button';
+import { FlaggedPage } from '../../components/FlaggedPage';
 import { FormError } from '../../components/FormError';
 import { Header } from '../../components/Header';
+import { HeroCard } from '../../components/HeroCard';
+import { IconTile } from '../../components/IconTile';
 import { Loaded } from '../../components/Loaded';
+import { RowGroup } from '../../components/RowGroup';
+import { RowText } from '../../components/RowText';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,12 +20,6 @@ import { useDocumentQuery } from '../../reducers/documentsApi';
 import { useAppDispatch } from '../../reducers/hooks';
 import { rememberGuest } from '../../reducers/sessionThunks';
 import type { ScreenProps } from '../../routes/types';
-import { HeroCard } from '../../components/HeroCard';
-import { FlaggedPage } from '../../components/FlaggedPage';
-import { RowGroup } from '../../components/RowGroup';
-import { RowText } from '../../components/RowText';
-import { IconTile } from '../../components/IconTile';
-import { View } from 'react-native';
 
 const STEPS = [
   { step: 'lock', icon: 'cellphone-lock' },

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { FlaggedPage } from '../../../components/FlaggedPage';
 import { HeroCard } from '../../../components/HeroCard';
 import { Mark } from '../../../components/Mark';
-import { FlaggedPage } from '../../../components/FlaggedPage';
 
 export function FirstDocumentCard({
   onStart,

@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { STANDING_LOOKS, turnOf } from '../../../components/documents/standing';
 import { counterpartsOf, titleOf } from '../../../components/documents/wording';
 import { HeroCard } from '../../../components/HeroCard';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelative } from '../../../utils/dates';
-import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
 
 export function NextForMeCard({
   document,

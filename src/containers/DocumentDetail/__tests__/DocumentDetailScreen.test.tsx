@@ -42,7 +42,9 @@ it('names the address whose mail was refused', async () => {
   await sendAndOpen(server, { tenant });
 
   expect(
-    await screen.findByText(new RegExp(`^Mail to ${tenant.email} was refused`)),
+    await screen.findByText(
+      new RegExp(`^An email to ${tenant.email} was refused`),
+    ),
   ).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import {
   isAllowed,
   needsSigningSession,
 } from '@paraph/domain/rules/allowedActions';
-import type { DocumentDetail } from '@paraph/domain/schemas/documents';
+import { phaseOf } from '@paraph/domain/rules/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +17,6 @@ import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { describeProgress } from '../describeProgress';
 import type { SectionProps } from '../types';
-import { phaseOf } from '@paraph/domain/rules/status';
 import { FirstPage } from './FirstPage';
 import { SigningProgress } from './SigningProgress';
 

@@ -9,12 +9,12 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Dropdown } from '../../../components/Dropdown';
+import { PagePicture } from '../../../components/pages/PagePicture';
 import { boxStyle } from '../../../components/pages/shownPage';
 import { Text } from '../../../components/Text';
 import type { Editor } from '../hooks/useEditor';
 import { findSigner, signerOptions } from '../signers';
 import { colourOf } from '../tools';
-import { PagePicture } from '../../../components/pages/PagePicture';
 
 const NOBODY = 'nobody';
 const PICTURE_ROOM = { width: 72, height: 92 };

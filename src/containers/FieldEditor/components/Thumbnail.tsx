@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PagePicture } from '../../../components/pages/PagePicture';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { LocalRecipient } from '../../../reducers/drafts/types';
 import { OwnerTag } from './OwnerTag';
-import { PagePicture } from '../../../components/pages/PagePicture';
 
 export const THUMBNAIL_SIZE = { width: 56, height: 72 };
 const PICTURE_ROOM = { width: 46, height: 48 };

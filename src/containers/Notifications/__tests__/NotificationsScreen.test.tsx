@@ -33,7 +33,7 @@ async function openAfterRequests(...titles) {
 
 it('shows news as it arrives', async () => {
   const { send } = await openAfterRequests();
-  await screen.findByText('No news yet');
+  await screen.findByText('No notifications yet');
 
   await send('Lease');
 

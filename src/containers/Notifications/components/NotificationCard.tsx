@@ -1,5 +1,6 @@
 import type { AppNotification } from '@paraph/domain/schemas/notifications';
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useMarkReadMutation } from '../../../reducers/notificationsApi';
 import { formatAgo } from '../../../utils/dates';
-import { clsx } from 'clsx';
 
 interface NotificationCardProps {
   notification: AppNotification;

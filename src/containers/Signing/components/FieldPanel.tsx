@@ -10,11 +10,11 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Dropdown } from '../../../components/Dropdown';
+import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { fieldName } from '../fieldName';
 import type { WalkControls } from '../hooks/useWalk';
-import { IconButton } from '../../../components/IconButton';
 
 interface FieldPanelProps {
   field: Field;

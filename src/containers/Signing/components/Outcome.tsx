@@ -6,16 +6,16 @@ import { View } from 'react-native';
 
 import { ActionFooter } from '../../../components/ActionFooter';
 import { Button } from '../../../components/Button';
+import { RecipientList } from '../../../components/documents/RecipientList';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useExportPdf } from '../../../hooks/useExportPdf';
+import { useNow } from '../../../hooks/useNow';
 import type { Visit } from '../types';
+import { OutcomeCard } from './OutcomeCard';
 import { OutcomeOptions } from './OutcomeOptions';
 import { SignedPages } from './SignedPages';
-import { RecipientList } from '../../../components/documents/RecipientList';
-import { useNow } from '../../../hooks/useNow';
-import { OutcomeCard } from './OutcomeCard';
 
 interface OutcomeProps {
   visit: Visit;

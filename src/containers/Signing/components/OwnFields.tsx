@@ -12,10 +12,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '../../../components/Icon';
 import { FieldValueView } from '../../../components/pages/FieldValueView';
 import { boxStyle, type ShownPage } from '../../../components/pages/shownPage';
 import { fieldName } from '../fieldName';
-import { Icon } from '../../../components/Icon';
 
 const TOUCH_TARGET = 44;
 
