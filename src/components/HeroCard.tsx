@@ -24,7 +24,11 @@ export function HeroCard({
       {picture}
       <View className='gap-1.5'>
         <Caption>{eyebrow}</Caption>
-        <Text size={26} weight='bold' numberOfLines={3}>
+        <Text
+          size={26}
+          weight='bold'
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.3}>
           {headline}
         </Text>
         {!!body && (
