@@ -75,9 +75,7 @@ async function placeFields(phone: PreviewPhone): Promise<void> {
   await phone.tap('6 suggested fields');
   await phone.picture('editor-who-gets-which');
   await phone.tap('Add 6 fields');
-  await phone.tap('Initials');
-  await phone.picture('editor-placing');
-  await phone.tap('Cancel');
+  await phone.picture('editor-fields-added');
   // The page's gestures take a field's touches, so it looks covered.
   await phone
     .control(new RegExp(`Signature for ${tenant.name}`))
@@ -85,6 +83,9 @@ async function placeFields(phone: PreviewPhone): Promise<void> {
   await phone.picture('editor');
   await phone.pictureSheet('Edit', 'editor-properties');
   await phone.picture('editor-sideways', SIDEWAYS);
+  await phone.tap('Initials');
+  await phone.picture('editor-placing');
+  await phone.tap('Cancel');
 }
 
 async function signAsFirstTenant({ server, openMail }: Studio): Promise<void> {
@@ -127,6 +128,8 @@ async function signAsSecondTenant(studio: Studio): Promise<void> {
   await phone.see('Download sealed copy');
   await phone.picture('web-sealed');
 
-  const mail = await studio.openMail(await inbox.next(flatmate.email));
+  const mail = await studio.openMail(
+    await inbox.next(flatmate.email, /completed/),
+  );
   await mail.picture('mail-completed');
 }

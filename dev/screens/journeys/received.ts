@@ -26,7 +26,7 @@ interface Scene {
   inbox: Inbox;
 }
 
-/** Someone with the app approves one document, and declines another behind a code. */
+/** Someone with the app approves a document, declines one, and is late for a third. */
 export async function received({ server, openApp }: Studio): Promise<void> {
   const phone = await openApp();
   await phone.signIn(await signUp(server, logins.agent));
@@ -36,6 +36,7 @@ export async function received({ server, openApp }: Studio): Promise<void> {
   await approve(scene);
   await passCode(scene);
   await fillInAndDecline(phone);
+  await comeTooLate(scene);
 }
 
 async function approve({ phone, sender }: Scene): Promise<void> {
@@ -97,4 +98,23 @@ async function fillInAndDecline(phone: PreviewPhone): Promise<void> {
   await phone.tap('Decline document');
   await phone.control('Done').waitFor();
   await phone.picture('declined');
+  await phone.tap('Done');
+}
+
+async function comeTooLate({ phone, sender }: Scene): Promise<void> {
+  const accessCode = 'open sesame';
+  const { id } = await sendDocument(sender, {
+    title: 'Parking Space Licence',
+    recipients: [
+      aRecipient({ name, email, authType: 'access_code', accessCode }),
+    ],
+  });
+  await phone.see('Parking Space Licence');
+  await phone.tap('Sign');
+  await phone.fillIn('Access code', accessCode);
+  await phone.picture('access-code');
+  await sender.post(`/documents/${id}/revoke`, { reason: 'Bay 7 is taken.' });
+  await phone.tap('Open document');
+  await phone.see('Document revoked');
+  await phone.picture('revoked');
 }

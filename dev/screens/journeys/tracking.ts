@@ -13,7 +13,7 @@ export async function tracking({ server, openApp }: Studio): Promise<void> {
 
   await filterAndPin(phone);
   await actOnLease(phone);
-  await phone.pictureScreen('Parking Space Licence', 'detail-expiring');
+  await revokeLicence(phone);
   await phone.pictureScreen('Roof Repair Contract', 'detail-declined');
   await phone.pictureScreen(/^Move-In Inventory/, 'detail-draft');
   await phone.tap('Team', 'tab');
@@ -49,6 +49,23 @@ async function filterAndPin(phone: PreviewPhone): Promise<void> {
   await phone.tap('Show all documents');
 }
 
+async function revokeLicence(phone: PreviewPhone): Promise<void> {
+  await phone.tap('Parking Space Licence');
+  await phone.see('History');
+  await phone.picture('detail-expiring');
+  await phone.tap('Revoke');
+  await phone.fillIn('Reason', 'Bay 7 is taken.');
+  await phone.picture('revoke');
+  await phone.tap('Close');
+  await phone.picture('discard-changes');
+  await phone.tap('Keep editing');
+  await phone.tap('Revoke request');
+  await phone.see('Request revoked');
+  await phone.scrollTo('1 page');
+  await phone.picture('detail-revoked');
+  await phone.tap('Back');
+}
+
 async function actOnLease(phone: PreviewPhone): Promise<void> {
   await phone.tap(/^Residential Lease/);
   await phone.see('History');
@@ -59,7 +76,6 @@ async function actOnLease(phone: PreviewPhone): Promise<void> {
   await phone.picture('detail-history');
   await phone.pictureSheet('Extend expiry', 'extend');
   await phone.pictureSheet('Download document', 'download');
-  await phone.pictureSheet('Revoke', 'revoke');
   await phone.tap('Reassign');
   await phone.picture('reassign-whom');
   await phone.pictureSheet('Example Guarantor', 'reassign');

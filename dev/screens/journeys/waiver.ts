@@ -61,7 +61,7 @@ async function signAsGuest(phone: PreviewPhone): Promise<void> {
   await phone.tap('Adopt and sign');
   await phone.picture('signing');
   await phone.tap('Finish');
-  await phone.see('You have signed');
+  await phone.see('All done');
   await phone.picture('signed');
   await phone.tap('Done');
 }
