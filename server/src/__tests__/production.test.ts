@@ -6,10 +6,12 @@ import { Agent, request } from 'node:http';
 import { promisify } from 'node:util';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
+import { bodyOf, signUp } from '../../../dev/accounts';
 import {
   ProductionServer,
   requiredSettings,
 } from '../../../dev/productionServer';
+import { waitUntil } from '../../../dev/waitUntil';
 import {
   aRecipient,
   sendDocument,
@@ -17,10 +19,8 @@ import {
 } from '../documents/__tests__/support/drafts';
 import { signAs } from '../documents/__tests__/support/signing';
 import { repoPath } from '../platform/repoPath';
-import { bodyOf, signUp } from './support/accounts';
 import { listen } from './support/live';
 import { createSite } from './support/testServer';
-import { waitUntil } from './support/waitUntil';
 
 const run = promisify(execFile);
 let site, settings;
