@@ -1,3 +1,4 @@
+import { type PdfPart, pdfFileName } from '@paraph/domain/rules/pdfFileName';
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { showErrorToast, showToast } from '../components/toast';
 import { useDevice } from '../core/device/DeviceContext';
 import { cacheFile, downloadFile } from '../reducers/fileThunks';
 import { useAppDispatch } from '../reducers/hooks';
-import { type PdfPart, pdfFileName } from '@paraph/domain/rules/pdfFileName';
 
 type Way = 'save' | 'share';
 

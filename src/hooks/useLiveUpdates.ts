@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
+import type { PushMessage } from '../core/device/types';
 import { connectLive } from '../core/live/connectLive';
 import { api, refreshDocument, refreshEverything } from '../reducers/api';
 import { useAppDispatch } from '../reducers/hooks';
 import { selectGuest } from '../reducers/sessionSlice';
 import type { AppThunk } from '../reducers/types';
-import type { PushMessage } from '../core/device/types';
 
 function listen(): AppThunk<() => void> {
   return (dispatch, getState, { device, http }) => {

@@ -59,7 +59,7 @@ export function rememberGuest(guest: Guest | null): AppThunk<Promise<void>> {
 
 /** Returns to Sign-in. Only the account's drafts stay on the phone. */
 export function endSession(how: { lapsed: boolean }): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { device, fileCache, http }) => {
+  return async (dispatch, getState, { device, fileCache }) => {
     const userId = selectUserId(getState());
     if (!userId) {
       return;

@@ -52,7 +52,6 @@ export function createBrowserDevice(): {
         apiUrl: location.origin,
         appVersion: '0.0.0',
         deviceName: 'Browser preview',
-        languageTag: navigator.language,
         timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       },
       pickers: {

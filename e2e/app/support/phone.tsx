@@ -53,7 +53,6 @@ export async function createPhone(server, { timeZone = 'UTC' } = {}) {
         apiUrl: network.url,
         appVersion: '0.0.0',
         deviceName: 'Test phone',
-        languageTag: 'en-US',
         timeZone: () => timeZone,
       },
       keychain: {

@@ -35,6 +35,8 @@ const LIBRARY_WARNINGS = [
   /^Couldn't find the scrollable node handle id/,
   // From react-native-draggable-flatlist.
   /^InteractionManager has been deprecated/,
+  // From react-native-modal-datetime-picker.
+  /^DateTimePicker: `onChange` is deprecated/,
 ];
 const { warn } = console;
 console.warn = (message, ...details) => {

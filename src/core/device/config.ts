@@ -6,7 +6,7 @@ import {
   getSystemVersion,
   getVersion,
 } from 'react-native-device-info';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getTimeZone } from 'react-native-localize';
 
 import type { DeviceConfig } from './types';
 
@@ -19,7 +19,6 @@ export function readConfig(): DeviceConfig {
     apiUrl: serverAddress(),
     appVersion: getVersion(),
     deviceName: `${getModel()}, ${getSystemName()} ${getSystemVersion()}`,
-    languageTag: getLocales()[0]?.languageTag ?? 'en',
     timeZone: getTimeZone,
   };
 }

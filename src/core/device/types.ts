@@ -22,7 +22,6 @@ export interface DeviceConfig {
   appVersion: string;
   /** Goes into the audit trail, such as "iPhone 15, iOS 18.2". */
   deviceName: string;
-  languageTag: string;
   /** A function, because a phone travels while the app runs. */
   timeZone: () => string;
 }

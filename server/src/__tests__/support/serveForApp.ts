@@ -41,7 +41,6 @@ function commandsFor(server) {
     '/next-mail': ({ to, subject }) =>
       server.inbox.next(to, new RegExp(subject ?? '')),
     '/refuse-mail': ({ to }) => server.inbox.refuse(to),
-    '/sms': ({ to }) => server.sms.to(to),
     '/next-sms': ({ to }) => server.sms.next(to),
     '/advance-clock': duration => server.clock.advance(duration),
     '/run-recurring-jobs': () => server.runRecurringJobs(),

@@ -4,7 +4,7 @@ import { Config } from 'react-native-config';
 import { readConfig } from '../config';
 
 jest.mock('react-native-config', () => ({ Config: {} }));
-jest.mock('react-native-localize', () => ({ getLocales: () => [] }));
+jest.mock('react-native-localize', () => ({ getTimeZone: () => 'UTC' }));
 jest.mock('react-native-device-info', () => ({
   getVersion: () => '0.1.0',
   getModel: () => 'iPhone 15',
