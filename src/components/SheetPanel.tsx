@@ -12,7 +12,13 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColours } from '../styles/theme';
@@ -104,80 +110,90 @@ export function SheetPanel({
   );
 
   return (
-    <View
-      accessibilityViewIsModal={isInUse}
-      aria-hidden={!isInUse}
-      onAccessibilityEscape={requestClose}
-      pointerEvents={isInUse ? 'auto' : 'none'}
-      className={clsx('absolute inset-0', isSetAside && 'opacity-0')}>
-      <BottomSheet
-        ref={sheet}
-        // By default the sheet is one element, and hides its controls on iOS.
-        accessible={false}
-        accessibilityRole='none'
-        accessibilityLabel={null}
-        topInset={top + GAP_UNDER_STATUS_BAR}
-        enablePanDownToClose={!hasEdits}
-        // Only the handle drags, so that a signature pad keeps its strokes.
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior='restore'
-        backdropComponent={renderBackdrop}
-        backgroundStyle={[
-          styles.ground,
-          { backgroundColor: colours.surface, borderColor: colours.line },
-        ]}
-        handleIndicatorStyle={{ backgroundColor: colours.line, width: 40 }}
-        onChange={index => onScreenChange(index >= 0)}
-        onClose={() => {
-          onScreenChange(false);
-          if (visible) {
-            onClose();
-          }
-        }}>
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps='handled'
-          contentContainerStyle={{ paddingLeft: left, paddingRight: right }}
-          stickyHeaderIndices={[0]}>
-          <View>
-            <View className='flex-row items-center gap-2 bg-surface pb-2 pl-5 pr-3'>
-              <Text
-                role='heading'
-                size={18}
-                weight='bold'
-                numberOfLines={2}
-                className='flex-1'>
-                {isAsking ? t('discard.title') : title}
-              </Text>
-              <IconButton
-                variant='filled'
-                icon='close'
-                label={t('close')}
-                onPress={requestClose}
-              />
+    <>
+      <View
+        accessibilityViewIsModal={isInUse}
+        aria-hidden={!isInUse}
+        onAccessibilityEscape={requestClose}
+        pointerEvents={isInUse ? 'auto' : 'none'}
+        className={clsx('absolute inset-0', isSetAside && 'opacity-0')}>
+        <BottomSheet
+          ref={sheet}
+          // By default the sheet is one element, and hides its controls on iOS.
+          accessible={false}
+          accessibilityRole='none'
+          accessibilityLabel={null}
+          topInset={top + GAP_UNDER_STATUS_BAR}
+          enablePanDownToClose={!hasEdits}
+          // Only the handle drags, so that a signature pad keeps its strokes.
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior='restore'
+          backdropComponent={renderBackdrop}
+          backgroundStyle={[
+            styles.ground,
+            { backgroundColor: colours.surface, borderColor: colours.line },
+          ]}
+          handleIndicatorStyle={{ backgroundColor: colours.line, width: 40 }}
+          onChange={index => onScreenChange(index >= 0)}
+          onClose={() => {
+            onScreenChange(false);
+            if (visible) {
+              onClose();
+            }
+          }}>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={{ paddingLeft: left, paddingRight: right }}
+            stickyHeaderIndices={[0]}>
+            <View>
+              <View className='flex-row items-center gap-2 bg-surface pb-2 pl-5 pr-3'>
+                <Text
+                  role='heading'
+                  size={18}
+                  weight='bold'
+                  numberOfLines={2}
+                  className='flex-1'>
+                  {isAsking ? t('discard.title') : title}
+                </Text>
+                <IconButton
+                  variant='filled'
+                  icon='close'
+                  label={t('close')}
+                  onPress={requestClose}
+                />
+              </View>
             </View>
-          </View>
-          {isAsking && (
-            <View className='px-5 pb-5'>
-              <DiscardQuestion
-                onDiscard={onClose}
-                onKeep={() => setAsking(false)}
-              />
+            {isAsking && (
+              <View className='px-5 pb-5'>
+                <DiscardQuestion
+                  onDiscard={onClose}
+                  onKeep={() => setAsking(false)}
+                />
+              </View>
+            )}
+            <View
+              aria-hidden={isAsking}
+              className={clsx(
+                'pb-5',
+                flush ? 'px-1' : 'gap-3 px-5',
+                isAsking && 'hidden',
+              )}>
+              <SheetGuardContext.Provider value={setHasEdits}>
+                {children}
+              </SheetGuardContext.Provider>
             </View>
-          )}
-          <View
-            aria-hidden={isAsking}
-            className={clsx(
-              'pb-5',
-              flush ? 'px-1' : 'gap-3 px-5',
-              isAsking && 'hidden',
-            )}>
-            <SheetGuardContext.Provider value={setHasEdits}>
-              {children}
-            </SheetGuardContext.Provider>
-          </View>
-          <View style={{ height: bottom }} />
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </View>
+            <View style={{ height: bottom }} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      {/* A double tap on the sheet's button must not press Finish or Send beneath it. */}
+      {!visible && (
+        <Pressable
+          aria-hidden
+          onPress={() => onScreenChange(false)}
+          className='absolute inset-0'
+        />
+      )}
+    </>
   );
 }
