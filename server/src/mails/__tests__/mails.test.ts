@@ -1,6 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { type Account, signUp, uniqueEmail } from '../../../../dev/accounts';
+import {
+  type Account,
+  bodyOf,
+  signUp,
+  uniqueEmail,
+} from '../../../../dev/accounts';
 import { databaseText } from '../../__tests__/support/databaseText';
 import { useTestServer } from '../../__tests__/support/useTestServer';
 import {
@@ -26,6 +31,17 @@ beforeAll(async () => {
 async function invitationWith(overrides = {}) {
   const { recipients } = await sendDocument(owner, overrides);
   return server.inbox.next(recipients[0].email);
+}
+
+function correctEmail(documentId, { id: recipientId, name }) {
+  return bodyOf(
+    owner.post(`/documents/${documentId}/reassign`, {
+      recipientId,
+      name,
+      email: uniqueEmail(),
+      reason: 'A typo',
+    }),
+  );
 }
 
 describe('an invitation', () => {
@@ -125,6 +141,38 @@ describe('a temporary failure', () => {
     ]);
   });
 
+  it('drops an invitation to someone who was replaced meanwhile', async () => {
+    const { id, tenant } = await sendWhileDeferred();
+    await correctEmail(id, tenant);
+    await server.idle();
+
+    server.inbox.accept(tenant.email);
+    await server.retryJobs();
+
+    expect(server.inbox.to(tenant.email)).toMatchObject([
+      { subject: 'Example Sender reassigned "Lease" to someone else' },
+    ]);
+  });
+
+  it('drops a reminder to someone who has signed meanwhile', async () => {
+    const tenant = aRecipient();
+    const { id } = await sendDocument(owner, {
+      recipients: [tenant, aRecipient()],
+    });
+    await server.idle();
+    server.inbox.defer(tenant.email);
+    await bodyOf(owner.post(`/documents/${id}/remind`));
+    await signAs(server, tenant);
+    await server.idle();
+
+    server.inbox.accept(tenant.email);
+    await server.retryJobs();
+
+    expect(server.inbox.to(tenant.email)).toMatchObject([
+      { subject: 'Example Sender asks you to sign "Lease"' },
+    ]);
+  });
+
   it('counts as a refusal once the retries have run out', async () => {
     const { id, tenant } = await sendWhileDeferred();
     const job = {
@@ -188,12 +236,7 @@ describe('a refusal', () => {
   it('is settled by reassigning to the right address', async () => {
     const { id, tenant } = await sendToNoSuchMailbox();
 
-    await owner.post(`/documents/${id}/reassign`, {
-      recipientId: tenant.id,
-      name: tenant.name,
-      email: uniqueEmail(),
-      reason: 'A typo',
-    });
+    await correctEmail(id, tenant);
     await server.idle();
 
     expect((await readDocument(owner, id)).attention).toEqual([]);
