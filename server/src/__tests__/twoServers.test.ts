@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { signUp } from '../../../dev/accounts';
 import { waitUntil } from '../../../dev/waitUntil';
@@ -119,7 +119,11 @@ describe('a socket', () => {
     const { exp } = JSON.parse(
       Buffer.from(account.accessToken.split('.')[1], 'base64url').toString(),
     );
-    site.clock.set(new Date((exp - 4) * 1000));
+    // The clock stands still, so that the token lasts however long connecting takes.
+    const now = vi
+      .spyOn(site.clock, 'now')
+      .mockReturnValue(new Date((exp - 1) * 1000));
+    onTestFinished(() => now.mockRestore());
 
     const live = await listenOnOther(account);
 

@@ -132,6 +132,7 @@ describe('a magic link', () => {
     await server.idle();
 
     server.inbox.accept(email);
+    await server.retryJobs();
 
     const { code } = await server.inbox.next(email);
     expect((await redeem({ email, code })).status).toBe(200);

@@ -21,6 +21,8 @@ const server = useTestServer({ config: { databasePoolSize: 10 } });
 let owner: Account;
 
 beforeAll(async () => {
+  // Mid-year, so that the yearly count does not start again in mid-test.
+  server.clock.set('2027-06-01T12:00:00Z');
   owner = await signUp(server);
 });
 

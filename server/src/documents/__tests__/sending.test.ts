@@ -20,6 +20,8 @@ const server = useTestServer({ sms: false });
 let owner: Account;
 
 beforeAll(async () => {
+  // A fixed date, so that the year turns only where a test turns it.
+  server.clock.set('2027-12-01T12:00:00Z');
   owner = await signUp(server);
 });
 
@@ -186,6 +188,13 @@ describe('"Only me"', () => {
 });
 
 describe('the free plan', () => {
+  it('sends the 300th document', async () => {
+    const sender = await signUp(server);
+    await setSentCount(server, sender, 299);
+
+    expect((await trySend({}, sender)).status).toBe(200);
+  });
+
   it('refuses the 301st document, which stays a draft', async () => {
     const sender = await signUp(server);
     await setSentCount(server, sender, 300);
@@ -211,5 +220,14 @@ describe('the free plan', () => {
     await trySend({ title: '' });
 
     expect(await sentCountOf(owner)).toBe(before);
+  });
+
+  it('starts again with the UTC year', async () => {
+    const sender = await signUp(server);
+    await setSentCount(server, sender, 300);
+
+    server.clock.set('2028-01-01T00:00:00Z');
+
+    expect((await trySend({}, sender)).status).toBe(200);
   });
 });

@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { later } from '@paraph/domain/rules/time';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { type Account, bodyOf, signUp } from '../../../../dev/accounts';
 import { useTestServer } from '../../__tests__/support/useTestServer';
@@ -224,6 +225,21 @@ describe('a one-time code', () => {
 
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 429, 429]);
     expect(server.sms.to(tenant.phone)).toHaveLength(1);
+  });
+
+  it('can be sent again after 30 seconds, and no sooner', async () => {
+    const { ask } = await invite('sms_otp');
+    const start = server.clock.now();
+    const now = vi.spyOn(server.clock, 'now');
+    onTestFinished(() => now.mockRestore());
+    const askAfter = async seconds => {
+      now.mockReturnValue(later(start, { seconds }));
+      return (await ask()).status;
+    };
+
+    expect([await askAfter(0), await askAfter(29), await askAfter(30)]).toEqual(
+      [200, 429, 200],
+    );
   });
 
   it('is sent at most ten times a day', async () => {

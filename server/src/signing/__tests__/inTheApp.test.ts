@@ -197,6 +197,14 @@ describe('a guest', () => {
     ]);
   });
 
+  it('has to consent before Finish', async () => {
+    const guest = aGuest();
+    const { id } = await sendDocument(owner, { recipients: [guest] });
+    const signer = await openSigning(server, await appToken(owner, id, guest));
+
+    expect((await signer.finish()).body.code).toBe('consent_required');
+  });
+
   it('is mailed no signing link, only one to the sealed copy', async () => {
     const guest = aGuest();
     const { signer } = await readyInApp(owner, guest);

@@ -31,7 +31,7 @@ describe('a code that the gateway never takes', () => {
     request = await sendWithSmsCode(owner);
     await bodyOf(request.ask());
     await server.idle();
-    await sql`update pgboss.job set retry_count = retry_limit - 1 where state = 'retry'`.execute(
+    await sql`update pgboss.job set retry_count = retry_limit - 1 where name = 'send-signing-code'`.execute(
       server.services.db,
     );
     await server.retryJobs();
