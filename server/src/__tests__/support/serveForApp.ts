@@ -5,11 +5,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+import { signUp } from '../../../../dev/accounts';
 import { listenOnLoopback } from '../../../../dev/listen';
 import { makeContractPdf } from '../../../../dev/samples/contractPdf';
 import { withConnection } from '../../platform/database/withConnection';
 import { stopSignal } from '../../platform/stopSignal';
-import { signUp } from './accounts';
 import { startTestServer } from './testServer';
 
 const stopped = Promise.race([
