@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
 
-import { MAX_THREADS } from '../pdf/pool';
+import { MAX_THREADS } from '../pdf/threads';
 
 const lanes = new LRUCache<string, LimitFunction>({
   max: 500,

@@ -1,8 +1,4 @@
-import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
-// sharp asks for this, so that a thread that ends does not unload its libraries.
-import 'sharp';
 
 import {
   movableBuffers,
@@ -13,16 +9,11 @@ import {
   type TaskResult,
 } from './messages';
 import { PdfRefusal } from './refusal';
-import { withWatchdog } from './watchdog';
+import { MAX_THREADS, Threads } from './threads';
 
-// Two at least, so that a hung task holds up no other. Three at most, because
-// each thread has its own copy of the PDF libraries.
-export const MAX_THREADS = availableParallelism() > 2 ? 3 : 2;
-const SPARE_THREAD_IDLE_MS = 15_000;
 // WebAssembly memory is given back only when its thread ends.
 const MAX_KEPT_WASM_BYTES = 140 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 60_000;
-const LONGER_THAN_ANY_TASK_MS = 600_000;
 
 export interface RunOptions {
   /** Bytes of the input to move, not copy. They are empty afterwards. */
@@ -45,7 +36,8 @@ export function createPdfPool(): PdfPool {
 }
 
 class ThreadPool implements PdfPool {
-  private threads = startThreads();
+  private threads = new Threads();
+  private readonly retiring = new Set<Threads>();
   private isClosed = false;
   // Tasks queue here, not in Piscina, so that waiting does not use up their time.
   private readonly whenThreadIsFree = pLimit(MAX_THREADS);
@@ -64,9 +56,9 @@ class ThreadPool implements PdfPool {
     return outcome.result;
   }
 
-  close(): Promise<void> {
+  async close(): Promise<void> {
     this.isClosed = true;
-    return this.threads.destroy();
+    await Promise.all([this.threads, ...this.retiring].map(it => it.stop()));
   }
 
   private async runNow<Name extends TaskName>(
@@ -76,51 +68,35 @@ class ThreadPool implements PdfPool {
     if (this.isClosed) {
       throw new Error('The PDF pool is closed.');
     }
+    const { threads } = this;
     try {
-      const outcome = (await withWatchdog(timeoutMs, signal =>
-        this.threads.run(call, { signal, transferList: movableBuffers(move) }),
+      const outcome = (await threads.run(
+        call,
+        movableBuffers(move),
+        timeoutMs,
       )) as TaskOutcome<Name>;
       if (outcome.wasmBytes > MAX_KEPT_WASM_BYTES) {
-        this.replaceThreads();
+        void this.retire(threads);
       }
       return outcome;
     } catch (error) {
       // A crash inside PDFium leaves its memory in no state for the next task.
       if (!(error instanceof PdfRefusal)) {
-        this.replaceThreads();
+        void this.retire(threads);
       }
       throw error;
     }
   }
 
-  /** The old threads still finish their tasks. */
-  private replaceThreads(): void {
-    if (!this.isClosed) {
-      void this.threads.close();
-      this.threads = startThreads();
+  /** New threads take over at once, and the old ones finish their tasks. */
+  private async retire(old: Threads): Promise<void> {
+    if (this.isClosed || old !== this.threads) {
+      return;
     }
+    this.threads = new Threads();
+    this.retiring.add(old);
+    await old.finishTasks();
+    await old.stop();
+    this.retiring.delete(old);
   }
-}
-
-function startThreads(): Piscina<unknown, unknown> {
-  const ready = new Set<number>();
-  const threads = new Piscina<unknown, unknown>({
-    filename: new URL('./pdfWorker.js', import.meta.url).href,
-    minThreads: 1,
-    maxThreads: MAX_THREADS,
-    idleTimeout: SPARE_THREAD_IDLE_MS,
-    closeTimeout: LONGER_THAN_ANY_TASK_MS,
-    resourceLimits: {
-      maxOldGenerationSizeMb: 512,
-      maxYoungGenerationSizeMb: 24,
-    },
-    // A thread that blocks while it waits never collects its garbage.
-    atomics: 'disabled',
-    recordTiming: false,
-    // Piscina's own would leave a task with a thread that is still loading.
-    loadBalancer: (_task, all) =>
-      all.find(({ id, currentUsage }) => ready.has(id) && currentUsage === 0) ??
-      null,
-  });
-  return threads.on('workerCreate', ({ id }: { id: number }) => ready.add(id));
 }

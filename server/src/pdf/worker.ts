@@ -1,3 +1,4 @@
+import { parentPort, threadId } from 'node:worker_threads';
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 import sharp from 'sharp';
 
@@ -12,6 +13,9 @@ import { tasks } from './tasks';
 
 // No image is read twice, so sharp's cache would only hold on to memory.
 sharp.cache(false);
+
+// Piscina takes its first thread for loaded at once, so each one says when it is.
+parentPort?.postMessage(threadId);
 
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { MAX_THREADS } from '../../pdf/pool';
+import { MAX_THREADS } from '../../pdf/threads';
 import { inOwnersLane } from '../ownersLane';
 
 it("leaves a thread for others while one account's work never ends", async () => {

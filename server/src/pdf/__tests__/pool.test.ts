@@ -1,7 +1,10 @@
-import { afterAll, expect, it } from 'vitest';
+import { once } from 'node:events';
+import { afterAll, expect, it, vi } from 'vitest';
 
+import { makeSealCertificate } from '../../../../dev/standIns/sealCertificate';
 import { createPdfPool } from '../pool';
 import { PdfRefusal } from '../refusal';
+import { loadSealKey } from '../seal/sealKey';
 import { rawPdf, stream } from './support/rawPdf';
 
 const pool = createPdfPool();
@@ -55,4 +58,33 @@ it('finishes the tasks that waited behind hung ones', async () => {
   await Promise.allSettled(hung);
 
   expect(await waiting).toBe('Lease');
+});
+
+it('goes on with new threads after a task has crashed', async () => {
+  const crash = pool.run('extractPage', { pdf: rawPdf(), page: 9 });
+  await expect(crash).rejects.toThrow('no page 9');
+
+  expect(await pool.run('readPageText', { pdf: rawPdf(), page: 1 })).toBe(
+    'Lease',
+  );
+});
+
+it('lets a thread finish loading before it stops it', async () => {
+  const started = once(process, 'worker');
+  const closing = createPdfPool().close();
+  const [thread] = await started;
+  const { threadId } = thread;
+  const onMessage = vi.fn();
+  thread.on('message', onMessage);
+
+  await closing;
+
+  expect(onMessage).toHaveBeenCalledWith(threadId);
+});
+
+it('rehearses a seal, and gives nothing of it back', async () => {
+  const { p12, password } = makeSealCertificate();
+  const key = await loadSealKey(p12, password);
+
+  await expect(pool.run('rehearse', key)).resolves.toBeUndefined();
 });

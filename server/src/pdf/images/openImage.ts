@@ -1,3 +1,5 @@
+import type heicDecode from 'heic-decode';
+import { createRequire } from 'node:module';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { PdfRefusal } from '../refusal';
@@ -44,7 +46,10 @@ function open(bytes: Uint8Array, page: number): Sharp {
 
 /** sharp's own builds read a HEIC's header, but not its pixels. */
 async function decodeHeic(buffer: Uint8Array): Promise<Sharp> {
-  const { default: decode } = await import('heic-decode');
+  // Loaded on need. Unlike `import()`, `require` is safe if the thread is stopped.
+  const decode = createRequire(import.meta.url)(
+    'heic-decode',
+  ) as typeof heicDecode;
   const { data, width, height } = await decode({ buffer });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
