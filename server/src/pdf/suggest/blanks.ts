@@ -3,6 +3,10 @@ import type { Rules } from './readRules';
 import type { PageText, Phrase } from './readText';
 
 export const TOUCHING = 3;
+export const ROOM_TO_SIGN = 16;
+// A longer rule divides the page, unless a label plainly says otherwise.
+export const MAX_RULE_WIDTH = 380;
+const MAX_BLANKS = 400;
 const MIN_WIDTH = 15;
 // How far above a rule text may be and still count as written on it.
 const ON_RULE = 10;
@@ -40,9 +44,9 @@ export function findBlanks(layout: Layout): Blank[] {
     .filter(rule => !leaders.some(leader => isOn(rule, leader, ON_RULE)))
     .flatMap(rule => roomOn({ ...rule, kind: 'rule' }, layout.phrases));
 
-  return withCeilings([...typed, ...drawn], layout).sort(
-    (a, b) => a.bottom - b.bottom,
-  );
+  return withCeilings([...typed, ...drawn], layout)
+    .sort((a, b) => a.bottom - b.bottom)
+    .slice(-MAX_BLANKS);
 }
 
 /** The stretches of a line that have no text on them. */

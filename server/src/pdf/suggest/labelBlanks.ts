@@ -1,5 +1,5 @@
 import { inSameColumn, inSameRow, isBetween, widthOf } from './area';
-import { type Blank, isPrompt, type Layout } from './blanks';
+import { type Blank, isPrompt, type Layout, MAX_RULE_WIDTH } from './blanks';
 import {
   ADJACENT,
   captionsUnder,
@@ -8,13 +8,17 @@ import {
   textOver,
 } from './neighbours';
 import type { Phrase } from './readText';
-import { looksLikeName, type Meaning, meaningOf } from './vocabulary';
+import {
+  isOrganisation,
+  looksLikeName,
+  type Meaning,
+  meaningOf,
+} from './vocabulary';
 
-const MAX_BLANKS = 400;
 const CLOSE_LABEL_GAP = 40;
 const CAPTION_MARGIN = 8;
-// A longer rule divides the page, unless a label plainly says otherwise.
-const MAX_RULE_WIDTH = 380;
+const TIGHT_CAPTION_GAP = 6;
+const DOUBLE_SPACED_GAP = 24;
 
 export interface LabelledBlank extends Blank {
   label: Phrase;
@@ -26,9 +30,7 @@ export interface LabelledBlank extends Blank {
 
 /** Finds what each blank is for, by the words around it. Others are left out. */
 export function labelBlanks(blanks: Blank[], layout: Layout): LabelledBlank[] {
-  const open = blanks
-    .slice(-MAX_BLANKS)
-    .filter(blank => !isInSentence(blank, layout));
+  const open = blanks.filter(blank => !isInSentence(blank, layout));
 
   // A label just before a blank is the surest, and then belongs to no other.
   const prompted = open.map(blank =>
@@ -48,8 +50,11 @@ export function labelBlanks(blanks: Blank[], layout: Layout): LabelledBlank[] {
   )) {
     const close = closeLabel(blank, blanks, layout);
     const asksForMore = close && isPrompt(close) && !meaningOf(close.text);
-    const captions = captionsUnder(blank, layout).filter(ifFree);
-    const over = close ? undefined : ifFree(textOver(blank, layout.phrases));
+    // In a form, the prompt under a line is the next question.
+    const captions = captionsUnder(blank, layout)
+      .filter(ifFree)
+      .filter(caption => !close || !isPrompt(caption));
+    const over = close ? undefined : ifFree(labelOver(blank, layout));
 
     const readings = [
       over && isPrompt(over) && captions.every(isPrompt)
@@ -65,6 +70,11 @@ export function labelBlanks(blanks: Blank[], layout: Layout): LabelledBlank[] {
       withLabel(blank, ifFree(ownLabel(blank, blanks, layout))),
       bySharedLabel(blank, labelled, layout),
       withLabel(blank, over).filter(isDefinite),
+      close
+        ? []
+        : byCaptions(blank, farCaptions(blank, layout).filter(ifFree)).filter(
+            isDefinite,
+          ),
     ].filter(reading => reading.length > 0);
     labelled.push(
       ...(readings.find(reading => reading.some(isDefinite)) ??
@@ -84,11 +94,28 @@ export function withLabel(blank: Blank, label?: Phrase): LabelledBlank[] {
   if (!meaning) {
     return [];
   }
+  const isPlainlyItsLabel =
+    isPrompt(label) ||
+    (meaning === 'signature' &&
+      isBetween(label.top - blank.bottom, 0, TIGHT_CAPTION_GAP));
   const isDivider =
     blank.kind === 'rule' &&
     widthOf(blank) > MAX_RULE_WIDTH &&
-    !isPrompt(label);
+    !isPlainlyItsLabel;
   return isDivider ? [] : [{ ...blank, label, meaning }];
+}
+
+/** Over a line, "Company" says whose block it is, and asks for no name. */
+function labelOver(blank: Blank, { phrases }: Layout): Phrase | undefined {
+  const over = textOver(blank, phrases);
+  return over && isOrganisation(over.text) ? undefined : over;
+}
+
+/** That far down, a prompt or a sentence is the start of something else. */
+function farCaptions(blank: Blank, layout: Layout): Phrase[] {
+  return captionsUnder(blank, layout, DOUBLE_SPACED_GAP).filter(
+    caption => !isPrompt(caption) && !caption.text.endsWith('.'),
+  );
 }
 
 /** Like "Name: Example Tenant", or a placeholder like "[Name]". */
@@ -108,7 +135,8 @@ function isInSentence(blank: Blank, layout: Layout): boolean {
   const followsWords =
     before !== undefined &&
     blank.left - before.right <= ADJACENT &&
-    /^\p{Ll}.*\p{Ll}$/u.test(before.text);
+    /^\p{Ll}.*\p{Ll}$/u.test(before.text) &&
+    !['signature', 'date'].includes(before.text);
   return followsWords || (/^[\p{Ll},;.\d]/u.test(after) && !meaningOf(after));
 }
 

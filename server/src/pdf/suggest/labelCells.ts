@@ -1,5 +1,6 @@
 import { type Area, cutOut, isBetween, widthOf } from './area';
 import {
+  type Blank,
   ceilingOver,
   isPrompt,
   type Layout,
@@ -14,6 +15,7 @@ import {
   type LabelledBlank,
   withLabel,
 } from './labelBlanks';
+import { ADJACENT, captionsUnder, textBefore, textOver } from './neighbours';
 import type { Phrase } from './readText';
 import { partyIn } from './vocabulary';
 
@@ -30,7 +32,11 @@ export function labelCells(layout: Layout): LabelledBlank[] {
   const cells = findCells(layout);
   const empty = cells
     .filter(cell => !cell.text)
-    .flatMap(cell => labelEmptyCell(cell, cells));
+    .flatMap(cell =>
+      isInTable(cell, cells)
+        ? labelEmptyCell(cell, cells)
+        : labelLoneBox(cell, layout),
+    );
 
   // A label with no other cell for its answer leaves room for it in its own.
   const selfContained = cells.filter(cell => {
@@ -98,6 +104,19 @@ function labelEmptyCell(cell: Cell, cells: Cell[]): LabelledBlank[] {
     : [];
 }
 
+/** Its label is outside: before it, just over it, or else under it. */
+function labelLoneBox(cell: Cell, layout: Layout): LabelledBlank[] {
+  const box: Blank = { ...cell, kind: 'cell' };
+  const justOver = layout.phrases.filter(({ bottom }) =>
+    isBetween(box.top - bottom, 0, ADJACENT),
+  );
+  const label =
+    textBefore(box, layout) ??
+    textOver({ ...box, bottom: box.top + ADJACENT }, justOver) ??
+    captionsUnder(box, layout)[0];
+  return withLabel(box, label).filter(isDefinite);
+}
+
 function labelRoomIn(cell: Cell, layout: Layout): LabelledBlank[] {
   const room = withCeilings(
     roomOn({ ...cell, kind: 'cell' }, cell.phrases),
@@ -120,6 +139,13 @@ function chainFrom(
 ): Cell[] {
   const previous = cells.find(other => leadsTo(other, cell));
   return previous ? [previous, ...chainFrom(previous, cells, leadsTo)] : [];
+}
+
+function isInTable(cell: Cell, cells: Cell[]): boolean {
+  return cells.some(
+    other =>
+      isBeside(other, cell) || isOver(other, cell) || isOver(cell, other),
+  );
 }
 
 function isBeside(left: Cell, right: Cell): boolean {

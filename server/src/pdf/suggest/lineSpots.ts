@@ -2,20 +2,15 @@ import { clamp } from '@paraph/domain/rules/fieldGeometry';
 import type { FieldType } from '@paraph/domain/schemas/fields';
 
 import { asLabel } from '../labels';
-import {
-  type Area,
-  heightOf,
-  inSameColumn,
-  inSameRow,
-  isBetween,
-  widthOf,
-} from './area';
-import { findBlanks, type Layout } from './blanks';
+import { type Area, heightOf, inSameColumn, inSameRow, widthOf } from './area';
+import { isJustUnder, labelBareLines } from './bareLines';
+import { findBlanks, type Layout, ROOM_TO_SIGN } from './blanks';
+import { isInvited } from './isInvited';
 import { labelBlanks, type LabelledBlank } from './labelBlanks';
 import { labelCells } from './labelCells';
 import type { Spot } from './spot';
 import { findUnruledBlanks } from './unruledBlanks';
-import { invitesSigning, partyIn } from './vocabulary';
+import { partyIn } from './vocabulary';
 
 type LineType = Exclude<FieldType, 'checkbox' | 'dropdown'>;
 
@@ -59,24 +54,38 @@ const SIZES = {
 };
 
 const SAME_BLOCK = 60;
-const INVITATION_REACH = 400;
-const ROOM_TO_SIGN = 16;
 
 /** The signature, initials, name, date and title lines of a page. */
 export function findLineSpots(layout: Layout): Spot[] {
-  const lines = labelBlanks(findBlanks(layout), layout);
+  const empty = findBlanks(layout);
+  const lines = labelBlanks(empty, layout);
   const cells = labelCells(layout).filter(
     cell => !lines.some(line => line.label === cell.label),
   );
-  const ruled = [...lines, ...cells];
+  const ruled = [...lines, ...labelBareLines(empty, lines, layout), ...cells];
   const blanks = [...ruled, ...findUnruledBlanks(layout, ruled)];
 
+  const signatureLines = ruled.filter(
+    line => typeOf(line, blanks, layout) === 'signature',
+  );
+
   return blanks.flatMap(blank => {
-    const type = typeOf(blank, blanks, layout);
+    const type = asksWhoSigned(blank, signatureLines)
+      ? 'name'
+      : typeOf(blank, blanks, layout);
     return type && widthOf(blank) >= SIZES[type].needs
       ? [toSpot(blank, type)]
       : [];
   });
+}
+
+/** Under a line to sign on, a "By:" with no line of its own is for the name. */
+function asksWhoSigned(blank: LabelledBlank, signatureLines: Area[]): boolean {
+  return (
+    blank.kind === 'space' &&
+    /^by:$/i.test(blank.label.text) &&
+    signatureLines.some(line => isJustUnder(blank.label, line))
+  );
 }
 
 /** A line that says only whose it is may be for a signature, a name or neither. */
@@ -91,27 +100,29 @@ function typeOf(
   }
   const isNear = (wanted: LineType): boolean =>
     blanks.some(other => other.meaning === wanted && inSameBlock(other, blank));
-  const isInvited = layout.phrases.some(
-    phrase =>
-      isBetween(blank.bottom - phrase.bottom, 0, INVITATION_REACH) &&
-      invitesSigning(phrase.text),
-  );
+  const followsInvitation = isInvited(blank, blanks, layout);
 
   if (label.bottom > blank.bottom + 4) {
     const isLikely =
-      meaning === 'party' || isInvited || isNear('date') || isNear('signature');
+      meaning === 'party' ||
+      followsInvitation ||
+      isNear('date') ||
+      isNear('signature');
     return isLikely && heightOf(blank) >= ROOM_TO_SIGN
       ? 'signature'
       : undefined;
   }
   if (isNear('signature')) {
-    return 'text';
+    // "Tenant: ____" asks for a name there, and "____ (Tenant)" does not.
+    return label.left > blank.left ? 'signature' : 'text';
   }
   // At the head of a form, "Client" and "Date" only ask for a name and a day.
   const endsPage =
     layout.phrases.filter(phrase => phrase.bottom < blank.top).length >
     layout.phrases.length / 3;
-  return isInvited || (isNear('date') && endsPage) ? 'signature' : undefined;
+  return followsInvitation || (isNear('date') && endsPage)
+    ? 'signature'
+    : undefined;
 }
 
 function inSameBlock(a: Area, b: Area): boolean {

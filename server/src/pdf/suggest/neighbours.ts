@@ -1,5 +1,5 @@
 import { type Area, inSameColumn, inSameRow, isBetween, nearest } from './area';
-import { type Blank, ceilingOver, type Layout } from './blanks';
+import { type Blank, ceilingOver, isPrompt, type Layout } from './blanks';
 import type { Phrase } from './readText';
 import { meaningOf } from './vocabulary';
 
@@ -49,13 +49,39 @@ export function textAfter(
 }
 
 /** From left to right. One long line may have several. */
-export function captionsUnder(blank: Blank, { phrases }: Layout): Phrase[] {
+export function captionsUnder(
+  blank: Blank,
+  { phrases }: Layout,
+  maxGap = CAPTION_GAP,
+): Phrase[] {
   const under = phrases.filter(
     phrase =>
       inSameColumn(phrase, blank) &&
-      isBetween(phrase.top - blank.bottom, -2, CAPTION_GAP),
+      isBetween(phrase.top - blank.bottom, -2, maxGap),
   );
-  return under.filter(phrase => under[0] && inSameRow(phrase, under[0]));
+  return under
+    .filter(phrase => under[0] && inSameRow(phrase, under[0]))
+    .filter((phrase, index) => index === 0 || !runsOn(phrase))
+    .filter(phrase => !startsDetails(phrase, phrases));
+}
+
+/** "Name:" with "Title:" in the next line is answered beside it, not over it. */
+function startsDetails(phrase: Phrase, phrases: Phrase[]): boolean {
+  return (
+    isPrompt(phrase) &&
+    meaningOf(phrase.text) === 'name' &&
+    phrases.some(
+      next =>
+        isPrompt(next) &&
+        inSameColumn(next, phrase) &&
+        isBetween(next.top - phrase.bottom, 0, CAPTION_GAP),
+    )
+  );
+}
+
+/** Justified text has gaps as wide as those between two captions. */
+function runsOn({ text }: Phrase): boolean {
+  return /^\p{Ll}/u.test(text) && !meaningOf(text);
 }
 
 /** The nearest text over an area. */

@@ -10,6 +10,8 @@ const BASELINE_TOLERANCE = 2.5;
 const CAPITAL_HEIGHT = 0.65;
 const WORD_GAP = 0.2;
 const PHRASE_GAP = 1.5;
+// A multiple of the text's size. Cambria claims more than five, for its maths.
+const TALLEST_LINE = 1.4;
 
 const TAG = /\{\{[^{}]{1,300}\}\}/;
 // Underscores, dots or dashes to write on, and dates like __/__/____.
@@ -86,18 +88,31 @@ function readGlyphs(textPage: number, frame: PageFrame): Phrase[] {
           top: y,
           bottom: y,
         }).bottom;
-        const capitalTop = baseline - heightOf(area) * CAPITAL_HEIGHT;
+        const lineHeight = Math.min(
+          heightOf(area),
+          textSizeAt(textPage, index, box) * TALLEST_LINE,
+        );
         glyphs.push({
           text,
           left: area.left,
           right: area.right,
-          top: capitalTop,
+          top: baseline - lineHeight * CAPITAL_HEIGHT,
           bottom: baseline,
         });
       }
     }
   });
   return glyphs;
+}
+
+/** Takes memory for a matrix, because it is asked about every letter. */
+function textSizeAt(textPage: number, index: number, matrix: number): number {
+  pdfium.FPDFText_GetMatrix(textPage, index, matrix);
+  const [, , skew = 0, scale = 0] = wasm.HEAPF32.subarray(matrix / 4);
+  return (
+    Math.abs(pdfium.FPDFText_GetFontSize(textPage, index)) *
+    Math.hypot(skew, scale)
+  );
 }
 
 /** Splits a row of glyphs at wide gaps, leaders and tags. */

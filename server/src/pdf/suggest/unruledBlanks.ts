@@ -22,7 +22,9 @@ export function findUnruledBlanks(
     const isServed = taken.some(
       blank =>
         (blank.meaning === meaning || inSameRow(blank.label, label)) &&
-        Math.abs(blank.label.bottom - label.bottom) < ROOM_UNDER_LABEL &&
+        [blank, blank.label].some(
+          ({ bottom }) => Math.abs(bottom - label.bottom) < ROOM_UNDER_LABEL,
+        ) &&
         (inSameColumn(blank.label, label) || inSameColumn(blank, label)),
     );
     if (!meaning || meaning === 'party' || isServed) {
@@ -31,7 +33,10 @@ export function findUnruledBlanks(
     // The bare word is more likely a heading.
     const isCaption =
       meaning === 'signature' &&
-      (partyIn(label.text) !== '' || /^\(\S+\)$/.test(label.text));
+      (partyIn(label.text) !== '' || /^\(\S+\)$/.test(label.text)) &&
+      !taken.some(
+        blank => blank.meaning === 'signature' && inSameRow(blank, label),
+      );
     const space =
       (isPrompt(label) ? spaceAfter(label, things, layout) : undefined) ??
       (isCaption ? spaceUnder(label, things, layout) : undefined);

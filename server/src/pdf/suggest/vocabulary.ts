@@ -50,15 +50,21 @@ const WITNESS = anyWord(
 );
 const PARTY = anyWord(
   WITNESS.source,
-  'landlord|tenant|lessor|lessee|buyer|seller|purchaser|vendor|employer|employee|client',
+  'landlords?|tenants?|lessors?|lessees?|buyers?|sellers?|purchaser|vendor|employer|employee|client',
   'customer|contractor|consultant|provider|supplier|borrower|lender|guarantor|licens[oe][re]',
   'assign[oe][re]|owner|agent|applicant|parent|guardian|participant|patient|student|member',
   'director|manager|supervisor|secretary|president|partner|party|recipient|resident',
+  'renter|occupant|guest|sub(?:tenant|lessor|lessee|contractor)|co ?signer|spouse|broker',
+  'ceo|cfo|officer|treasurer|chair(?:man|woman|person)?|trustee|(?:share|stock)holder|investor',
+  'founder|advis[oe]r|freelancer|candidate|intern|volunteer|contributor|releasor|grant(?:or|ee)',
   'arrendadora?|arrendatari[oa]|compradora?|vendedora?|cliente|trabajadora?',
   'bailleur|locataire|acheteur|vendeur|employeur|salariee?|prestataire',
   '(?:ver)?mieter(?:in)?|(?:ver)?kaufer(?:in)?|(?:arbeit|auftrag)(?:geber|nehmer)(?:in)?',
   'locatore|conduttore|locador|locatario|contratante|contratad[oa]|(?:ver)?huurder|werk(?:gever|nemer)',
 );
+
+// "Accepted:" stands where a party's name would.
+const ASSENT = /^(?:accepted|agreed|approved|acknowledged)(?: and \w+)?$/;
 
 const INVITES_SIGNING = anyWord(
   'in witness|signatures|signing below|by signing|undersigned|executed|have signed|agreed and',
@@ -77,7 +83,21 @@ function plain(text: string): string {
     .trim();
 }
 
+// As in "Parent's signature (if under 18)" or "Authorised signatory, Acme Ltd".
+const ASIDE = /(?<=.)(?:[(,]| if | when ).*/i;
+
 export function meaningOf(label: string): Meaning | undefined {
+  const main = label.replace(ASIDE, '');
+  const isQualifiedSignature =
+    main !== label &&
+    SIGNATURE.test(plain(main)) &&
+    meaningOfWords(main) === 'signature';
+  return (
+    meaningOfWords(label) ?? (isQualifiedSignature ? 'signature' : undefined)
+  );
+}
+
+function meaningOfWords(label: string): Meaning | undefined {
   // A label may follow a sentence: "I accept these terms. Signed:"
   const text = plain(label.replace(/^.*\p{Ll}{3}\.\s+(?=\p{Lu})/u, ''));
   const words = text.split(' ');
@@ -85,7 +105,7 @@ export function meaningOf(label: string): Meaning | undefined {
   if (
     DATE.test(text) &&
     words.every(isPartOfDateSigned) &&
-    !asksForBoth(text)
+    !asksForBoth(label)
   ) {
     return 'date';
   }
@@ -95,7 +115,7 @@ export function meaningOf(label: string): Meaning | undefined {
   ) {
     return 'signature';
   }
-  if (/^(X|\/s\/):?$/.test(label)) {
+  if (/^(x|\/s\/):?$/i.test(label)) {
     return 'signature';
   }
   if (words.length > MAX_LABEL_WORDS) {
@@ -110,10 +130,11 @@ export function meaningOf(label: string): Meaning | undefined {
   if (NAME.test(text) && !OTHER_NAME.test(text) && !DETAIL.test(text)) {
     return 'name';
   }
-  if (NAME.test(text) || DETAIL.test(text) || text === 'company') {
+  if (NAME.test(text) || DETAIL.test(text) || isOrganisation(text)) {
     return 'text';
   }
-  return PARTY.test(text) && words.length <= MAX_PARTY_WORDS
+  return (PARTY.test(text) || ASSENT.test(text)) &&
+    words.length <= MAX_PARTY_WORDS
     ? 'party'
     : undefined;
 }
@@ -123,7 +144,8 @@ function isPartOfDateSigned(word: string): boolean {
 }
 
 /** "Date and signature" is a place to sign, and "Date of signature" is not. */
-function asksForBoth(text: string): boolean {
+function asksForBoth(label: string): boolean {
+  const text = plain(label.replace(/\(.*/, '').replace(/[&/]/, ' and '));
   return SIGNATURE.test(text) && / (?:and|y|et|und|e|en) /.test(text);
 }
 
@@ -139,6 +161,10 @@ export function partyIn(label: string): string {
   return (
     new RegExp(`${PARTY.source}(?: [\\dab]\\b)?`).exec(plain(label))?.[0] ?? ''
   );
+}
+
+export function isOrganisation(label: string): boolean {
+  return /^(?:company|corporation|organi[sz]ation):?$/i.test(label);
 }
 
 export function isWitness(party: string): boolean {
