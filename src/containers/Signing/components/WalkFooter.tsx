@@ -99,7 +99,8 @@ export function WalkFooter({
           />
         ) : (
           <Button
-            className='grow-[12]'
+            // No wider than Next, or a double tap on Sign here would finish.
+            className='grow'
             label={t('finish')}
             disabled={!isOnline}
             busy={finish.isRunning}
