@@ -7,12 +7,7 @@ import type { CallerUser } from '../platform/auth/caller';
 import type { Services } from '../platform/services';
 import { filterConditions } from './filters';
 import { isPastCursor, toPage } from './keyset';
-import {
-  DOCUMENT_COLUMNS,
-  RECIPIENTS_COLUMN,
-  summarise,
-  type SummaryRow,
-} from './summaryRows';
+import { summarise, SUMMARY_COLUMNS, type SummaryRow } from './summaryRows';
 import { visibleParts } from './visibility';
 
 export async function listDocuments(
@@ -34,15 +29,15 @@ export async function listDocuments(
   // Each part gives its own first rows, and the page is the first of those.
   const parts = visibleParts(user, query.scope).map(
     isVisible => sql`(
-      select ${DOCUMENT_COLUMNS}, ${sortTime} as sort_time from documents
+      select *, ${sortTime} as sort_time from documents
       where ${sql.join([isVisible, ...conditions], sql` and `)} ${firstRows})`,
   );
   const { rows } = await sql<SummaryRow & { sortTime: Date }>`
-    select *, ${RECIPIENTS_COLUMN}
+    select sort_time, ${SUMMARY_COLUMNS}
     from (${sql.join(parts, sql` union all `)}) as documents ${firstRows}
   `.execute(db);
 
-  const page = toPage(rows, limit, row => [row.sortTime, row.id]);
+  const page = toPage(rows, limit, row => [row.sortTime, row.document.id]);
   return { ...page, items: page.items.map(row => summarise(row, user, now)) };
 }
 

@@ -9,37 +9,65 @@ import { toSummary } from '../documents/toSummary';
 import { viewerOf } from '../documents/viewer';
 import type { CallerUser } from '../platform/auth/caller';
 
-export interface SummaryRow extends SummaryDocumentRow {
-  /** These come as JSON, which has no dates. */
-  recipients: (Omit<SummaryRecipientRow, 'completedAt'> & {
-    completedAt: string | null;
-  })[];
+type Milliseconds<Value> = Value extends Date ? number : Value;
+type AsJson<Row> = { [Column in keyof Row]: Milliseconds<Row[Column]> };
+
+/** Both come as JSON, which Node reads much faster than separate columns. */
+export interface SummaryRow {
+  document: AsJson<SummaryDocumentRow>;
+  recipients: AsJson<SummaryRecipientRow>[];
 }
 
-export const DOCUMENT_COLUMNS = sql`
-  id, owner_id, team_id, sender_name, sender_email, title, status, finalising,
-  seal_failing, enforce_order, page_count, created_at, updated_at, sent_at,
-  expires_at, completed_at`;
+function inMilliseconds(column: string): string {
+  return `(date_part('epoch', ${column}) * 1000)::bigint`;
+}
 
-export const RECIPIENTS_COLUMN = sql`(
+/** A SummaryRow, for each row of `documents`. */
+export const SUMMARY_COLUMNS = sql.raw(`(
+  select row_to_json(document) from (
+    select id, title, status, finalising,
+      owner_id as "ownerId", team_id as "teamId",
+      sender_name as "senderName", sender_email as "senderEmail",
+      seal_failing as "sealFailing", enforce_order as "enforceOrder",
+      page_count as "pageCount",
+      ${inMilliseconds('created_at')} as "createdAt",
+      ${inMilliseconds('updated_at')} as "updatedAt",
+      ${inMilliseconds('sent_at')} as "sentAt",
+      ${inMilliseconds('expires_at')} as "expiresAt",
+      ${inMilliseconds('completed_at')} as "completedAt"
+  ) as document
+) as document, (
   select coalesce(json_agg(recipient), '[]') from (
     select id, name, email, phone, role, "order", state, problem,
       auth_type as "authType", access_code_hash as "accessCodeHash",
       colour_index as "colourIndex", decline_reason as "declineReason",
-      completed_at as "completedAt"
+      ${inMilliseconds('completed_at')} as "completedAt"
     from recipients where document_id = documents.id order by position
   ) as recipient
-) as recipients`;
+) as recipients`);
+
+function dateOf(milliseconds: number | null): Date | null {
+  return milliseconds === null ? null : new Date(milliseconds);
+}
 
 export function summarise(
-  document: SummaryRow,
+  { document, recipients }: SummaryRow,
   user: CallerUser,
   now: Date,
 ): DocumentSummary {
-  const recipients = document.recipients.map(recipient => ({
-    ...recipient,
-    completedAt: recipient.completedAt ? new Date(recipient.completedAt) : null,
-  }));
-  const stored = { document, recipients };
+  const stored = {
+    document: {
+      ...document,
+      createdAt: new Date(document.createdAt),
+      updatedAt: new Date(document.updatedAt),
+      sentAt: dateOf(document.sentAt),
+      expiresAt: dateOf(document.expiresAt),
+      completedAt: dateOf(document.completedAt),
+    },
+    recipients: recipients.map(recipient => ({
+      ...recipient,
+      completedAt: dateOf(recipient.completedAt),
+    })),
+  };
   return toSummary(stored, viewerOf(stored, user), now);
 }
