@@ -7,6 +7,7 @@ import { FlaggedPage } from '../../../components/FlaggedPage';
 import { FormError } from '../../../components/FormError';
 import { Header } from '../../../components/Header';
 import { HeroCard } from '../../../components/HeroCard';
+import { Mark } from '../../../components/Mark';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useDevice } from '../../../core/device/DeviceContext';
@@ -14,7 +15,6 @@ import { useTask } from '../../../hooks/useTask';
 import { useUser } from '../../../hooks/useUser';
 import { useAppDispatch } from '../../../reducers/hooks';
 import { endSession, rememberGuest } from '../../../reducers/sessionThunks';
-import { Mark } from '../../../components/Mark';
 
 /** Holds the app locked until the host shows that the phone is theirs. */
 export function HandBack(): ReactNode {
