@@ -3,7 +3,7 @@ import type { UploadedFile } from '@paraph/domain/schemas/files';
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
-import { type Account, bodyOf } from '../accounts';
+import type { Account } from '../accounts';
 import { converted } from '../uploads';
 import type { Entry } from './manifest';
 
