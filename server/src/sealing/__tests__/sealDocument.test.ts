@@ -228,9 +228,10 @@ describe('the audit trail', () => {
 
   it('prints all of a reason that is longer than a page', async () => {
     const { owner, id, trail } = await sendLease();
-    await owner.post(`/documents/${id}/revoke`, { reason: '😀 '.repeat(300) });
+    // No font has this letter, so each is written out and takes much more room.
+    await owner.post(`/documents/${id}/revoke`, { reason: '𐀀 '.repeat(300) });
 
-    expect((await wordsIn(await trail())).match(/\[U\+1F600]/g)).toHaveLength(
+    expect((await wordsIn(await trail())).match(/\[U\+10000]/g)).toHaveLength(
       300,
     );
   });
