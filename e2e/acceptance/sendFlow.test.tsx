@@ -80,8 +80,9 @@ it('Drag reorder: the third goes to the top, and fields keep their colours', asy
 
 it('Quota: at 300 sends, Send shows the limit and the draft stays', async () => {
   const { account, expectOnServer } = await openDraft(server);
+  // Next year's too, in case it begins during the test.
   await server.sql(
-    'insert into usage (user_id, year, sent_count) values ($1, $2, 300)',
+    'insert into usage (user_id, year, sent_count) values ($1, $2::int, 300), ($1, $2::int + 1, 300)',
     [account.user.id, new Date().getUTCFullYear()],
   );
   await nextTo('Place fields');

@@ -134,7 +134,7 @@ describe('a delivery', () => {
     hook.answer.status = 500;
     await hook.send();
 
-    await sql`update pgboss.job set retry_count = retry_limit - 1 where state = 'retry'`.execute(
+    await sql`update pgboss.job set retry_count = retry_limit - 1 where name = 'deliver-webhook'`.execute(
       server.services.db,
     );
     await server.retryJobs();
