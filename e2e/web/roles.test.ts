@@ -17,7 +17,9 @@ describe.each(SCREENS)('on a %s', (_name, screen) => {
     const { id, link } = await site.send();
     const signer = await site.visit(link, screen);
 
-    await signer.tap('Agree and continue', 'Signature: required');
+    await signer.tap('Agree and continue');
+    await signer.sees('Sign here');
+    await signer.tap('Signature: required');
     await signer.draw();
     await signer.tap('Adopt and sign', 'Finish');
 
