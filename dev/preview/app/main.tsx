@@ -16,7 +16,7 @@ document.addEventListener(
   'scroll',
   ({ target }) => {
     if (
-      target instanceof HTMLDivElement &&
+      target instanceof HTMLElement &&
       getComputedStyle(target).overflow === 'hidden'
     ) {
       target.scrollTo(0, 0);

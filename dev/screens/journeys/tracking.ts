@@ -61,7 +61,7 @@ async function revokeLicence(phone: PreviewPhone): Promise<void> {
   await phone.tap('Keep editing');
   await phone.tap('Revoke request');
   await phone.see('Request revoked');
-  await phone.scrollTo('1 page');
+  await phone.control('Open the first page').scrollIntoViewIfNeeded();
   await phone.picture('detail-revoked');
   await phone.tap('Back');
 }
