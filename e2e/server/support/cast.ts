@@ -4,6 +4,7 @@ import {
   addMember,
   createTeam,
 } from '../../../server/src/teams/__tests__/support';
+import { setPlan } from '../../../server/src/teams/setPlan';
 
 /** Everyone who might ask, by what they send as Bearer. */
 export const CALLERS = {
@@ -48,6 +49,8 @@ export function accountFor(
 /** The admin who is to be removed is still in the team. */
 export async function gatherPeople(server: TestServer): Promise<People> {
   const founder = await createTeam(server);
+  // A wide run of bad input sends more than the free plan allows.
+  await setPlan(server.services.db, founder.email, 'paid');
   const accounts = await Promise.all(
     CALLERS.accounts.map(async name => [
       name,
