@@ -12,7 +12,7 @@ import { PdfRefusal } from './refusal';
 import { MAX_THREADS, Threads } from './threads';
 
 // WebAssembly memory is given back only when its thread ends.
-const MAX_KEPT_WASM_BYTES = 140 * 1024 * 1024;
+const MAX_KEPT_WASM_BYTES = 96 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface RunOptions {

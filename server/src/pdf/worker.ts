@@ -2,12 +2,14 @@ import { parentPort, threadId } from 'node:worker_threads';
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 import sharp from 'sharp';
 
+import { heicDecoderBytes } from './images/openImage';
 import {
   movableBuffers,
   type TaskCall,
   type TaskInput,
   type TaskName,
 } from './messages';
+import { wasm } from './pdfium';
 import { PdfRefusal } from './refusal';
 import { tasks } from './tasks';
 
@@ -20,9 +22,9 @@ parentPort?.postMessage(threadId);
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;
 
+/** The WebAssembly memory that grows with the files that a thread is given. */
 function wasmBytes(): number {
-  const { external, arrayBuffers } = process.memoryUsage();
-  return external - arrayBuffers;
+  return wasm.HEAPU8.length + heicDecoderBytes();
 }
 
 function withBytesMoved(result: unknown): unknown {

@@ -7,6 +7,7 @@ import { PdfRefusal } from '../refusal';
 const MAX_MEGAPIXELS = 120;
 // The others are read a strip at a time, but HEIC is unpacked whole.
 const MAX_HEIC_MEGAPIXELS = 52;
+const HEIC_BYTES_A_PIXEL = 8;
 
 export interface OpenImage {
   pageCount: number;
@@ -44,6 +45,13 @@ function open(bytes: Uint8Array, page: number): Sharp {
   });
 }
 
+let mostHeicPixels = 0;
+
+/** About what the decoder has grown to. It does not say, and never shrinks. */
+export function heicDecoderBytes(): number {
+  return mostHeicPixels * HEIC_BYTES_A_PIXEL;
+}
+
 /** sharp's own builds read a HEIC's header, but not its pixels. */
 async function decodeHeic(buffer: Uint8Array): Promise<Sharp> {
   // Loaded on need. Unlike `import()`, `require` is safe if the thread is stopped.
@@ -51,6 +59,7 @@ async function decodeHeic(buffer: Uint8Array): Promise<Sharp> {
     'heic-decode',
   ) as typeof heicDecode;
   const { data, width, height } = await decode({ buffer });
+  mostHeicPixels = Math.max(mostHeicPixels, width * height);
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
