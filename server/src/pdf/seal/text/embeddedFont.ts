@@ -10,7 +10,7 @@ import {
 import { createHash } from 'node:crypto';
 
 import { addStream, numberArray, utf16Hex } from '../pdfObjects';
-import type { Glyph } from './shapeRun';
+import type { Glyph, Run } from './shapeRun';
 import { subsetFont } from './subsetFont';
 import { type Typeface, UNITS_PER_EM } from './typefaces';
 
@@ -28,6 +28,8 @@ const MAX_CMAP_BLOCK = 100;
 /** A typeface inside one PDF, cut down to the glyphs that were drawn. */
 export class EmbeddedFont {
   readonly ref: PdfRef;
+  /** The operators for each word so far, since most words come again. */
+  readonly shownRuns = new Map<Run, string>();
   private readonly dict = PdfDict.of({
     Type: PdfName.of('Font'),
     Subtype: PdfName.of('Type0'),

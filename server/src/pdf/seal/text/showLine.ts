@@ -1,7 +1,12 @@
 import { operands, utf16Hex } from '../pdfObjects';
 import type { EmbeddedFont } from './embeddedFont';
 import type { FontSet } from './fontSet';
-import { type Cluster, type Glyph, readsRightToLeft } from './shapeRun';
+import {
+  type Cluster,
+  type Glyph,
+  readsRightToLeft,
+  type Run,
+} from './shapeRun';
 import type { Typeface } from './typefaces';
 import type { Line } from './wrapText';
 
@@ -22,18 +27,24 @@ export function showLine({ runs, size }: Line, fonts: FontSet): string {
   let current: Typeface | undefined;
   let shown = '';
 
-  for (const { typeface, clusters, level } of runs) {
+  for (const run of runs) {
+    const { typeface } = run;
     if (typeface !== current) {
       const setFont = `/${typeface.name} ${operands(size)} Tf`;
       shown += current ? between(setFont) : `${setFont}[`;
       current = typeface;
     }
-    const font = fonts.use(typeface);
-    for (const cluster of clusters) {
-      shown += showCluster(cluster, level, font);
-    }
+    shown += showRun(run, fonts.use(typeface));
   }
   return current ? `${shown}]TJ`.replaceAll('[]TJ', ' ') : '';
+}
+
+function showRun(run: Run, font: EmbeddedFont): string {
+  const shown =
+    font.shownRuns.get(run) ??
+    run.clusters.map(cluster => showCluster(cluster, run.level, font)).join('');
+  font.shownRuns.set(run, shown);
+  return shown;
 }
 
 /** Glyphs go into one array, which must close for any other operator. */
