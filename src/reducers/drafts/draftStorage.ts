@@ -5,8 +5,9 @@ import type { AppStore } from '../store';
 import type { AppThunk } from '../types';
 import { dropAllCodes } from './accessCodes';
 import { draftActions } from './draftsSlice';
+import { pathsOf } from './sources';
 import { syncStateOf } from './syncState';
-import type { DraftsState, LocalDraft } from './types';
+import type { DraftSource, DraftsState, LocalDraft } from './types';
 
 type Drafts = DraftsState['byId'];
 
@@ -24,9 +25,7 @@ export function draftsWritten(): Promise<void> {
 }
 
 function pickedPaths(drafts: Drafts): string[] {
-  return Object.values(drafts)
-    .flatMap(draft => draft.sources)
-    .flatMap(source => source.parts.map(part => part.path));
+  return Object.values(drafts).flatMap(draft => pathsOf(draft.sources));
 }
 
 /** Writes come before removals, so that a kill half way loses nothing. */
@@ -120,6 +119,17 @@ export async function keepDraftsStored(
   for (const { id } of oldestSynced(drafts)) {
     store.dispatch(draftActions.draftForgotten({ draftId: id }));
   }
+}
+
+/** For picked files that never joined a draft. */
+export function removeUnusedFiles(
+  sources: DraftSource[],
+): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { device }) => {
+    const inUse = pickedPaths(getState().drafts.byId);
+    const unused = pathsOf(sources).filter(path => !inUse.includes(path));
+    await Promise.all(unused.map(path => device.files.remove(path)));
+  };
 }
 
 /** For sign-out: stops all writing, and removes the account's picked files. */

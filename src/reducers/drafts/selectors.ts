@@ -28,10 +28,18 @@ const selectAll = createSelector(
   byId => Object.values(byId),
 );
 
-const selectUnsynced = createSelector(selectAll, drafts =>
+const selectNewestFirst = createSelector(selectAll, drafts =>
   drafts
-    .filter(draft => !draft.isDeleted && syncStateOf(draft) !== 'synced')
+    .filter(draft => !draft.isDeleted)
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
+);
+
+const selectUnsynced = createSelector(selectNewestFirst, drafts =>
+  drafts.filter(draft => syncStateOf(draft) !== 'synced'),
+);
+
+const selectSynced = createSelector(selectNewestFirst, drafts =>
+  drafts.filter(draft => syncStateOf(draft) === 'synced'),
 );
 
 /** How many drafts and templates a sign-out would lose work on. */
@@ -71,11 +79,21 @@ function toSummary(draft: LocalDraft, owner: User): DocumentSummary {
   };
 }
 
+function toRows(drafts: LocalDraft[], owner: User): DocumentSummary[] {
+  return madeFor('document', drafts).map(draft => toSummary(draft, owner));
+}
+
+const selectOwner = (_state: State, owner: User): User => owner;
+
 /** List rows for the drafts that are ahead of the server, newest first. */
 export const selectUnsyncedRows = createSelector(
-  [selectUnsynced, (_state: State, owner: User) => owner],
-  (drafts, owner) =>
-    madeFor('document', drafts).map(draft => toSummary(draft, owner)),
+  [selectUnsynced, selectOwner],
+  toRows,
+);
+
+export const selectSyncedRows = createSelector(
+  [selectSynced, selectOwner],
+  toRows,
 );
 
 export const selectUnsyncedTemplates = createSelector(selectUnsynced, drafts =>

@@ -46,3 +46,7 @@ export function titleFrom({ name }: DraftSource): string {
     .slice(0, MAX_TITLE_LENGTH)
     .trim();
 }
+
+export function pathsOf(sources: DraftSource[]): string[] {
+  return sources.flatMap(source => source.parts.map(part => part.path));
+}

@@ -202,3 +202,19 @@ it.each([
     await expectOnServer({ pageCount: 4, fields });
   },
 );
+
+it('keeps no retaken photo that the user then cancels', async () => {
+  const { app } = await openDraft(server);
+  await tap('Change file');
+  app.willPick(photo);
+  await tap(/photos|camera/i);
+  await tap('Page 1');
+  const before = await app.device.files.list('picked');
+  app.willPick(photo);
+  await tap('Retake');
+  await screen.findByRole('button', { name: 'Keep the fields' });
+
+  await tap('Close');
+
+  expect(await app.device.files.list('picked')).toEqual(before);
+});

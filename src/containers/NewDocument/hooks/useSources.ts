@@ -8,6 +8,7 @@ import {
 } from '../../../reducers/drafts/draftEdits';
 import { draftActions } from '../../../reducers/drafts/draftsSlice';
 import { selectDraft } from '../../../reducers/drafts/selectors';
+import { removeUnusedFiles } from '../../../reducers/drafts/draftStorage';
 import { titleFrom } from '../../../reducers/drafts/sources';
 import type {
   DraftPatch,
@@ -95,7 +96,12 @@ export function useSources({
 
   function answer(choice: FieldsAnswer): void {
     setWaiting(null);
-    if (draft && waiting && choice !== 'cancel') {
+    if (!draft || !waiting) {
+      return;
+    }
+    if (choice === 'cancel') {
+      void dispatch(removeUnusedFiles(waiting));
+    } else {
       const fields = choice === 'keep' ? draft.fields : [];
       setKeepsFields(choice === 'keep');
       dispatch(editDraft(draft.id, { ...patchFor(draft, waiting), fields }));
