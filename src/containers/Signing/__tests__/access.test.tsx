@@ -178,6 +178,19 @@ describe('a request that has ended', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that it was revoked while the signer was at the code', async () => {
+    const request = await sendToTenant(server, WITH_ACCESS_CODE);
+    await openFromLink(server, request);
+    await screen.findByLabelText('Access code');
+
+    await revoke(request);
+    await giveAccessCode('blue-door');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Document revoked' }),
+    ).toBeOnTheScreen();
+  });
+
   it('says that its link was revoked', async () => {
     const request = await sendToTenant(server);
     await server.idle();

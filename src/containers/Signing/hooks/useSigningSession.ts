@@ -55,6 +55,14 @@ export function useSigningSession(access: SigningAccess): SigningControls {
     return null;
   }
 
+  /** The request can end while its signer is still at the code. */
+  function closeIfEnded(error: unknown): never {
+    if (toApiError(error).status === 410) {
+      setStage({ name: 'closed', error: toApiError(error) });
+    }
+    throw error;
+  }
+
   const act: Act = async (action, data) => {
     if (stage.name !== 'open') {
       return;
@@ -76,9 +84,9 @@ export function useSigningSession(access: SigningAccess): SigningControls {
   return {
     stage,
     enter,
-    open,
     act,
-    sendCode: () => takeStep('code'),
+    open: code => open(code).catch(closeIfEnded),
+    sendCode: () => takeStep('code').catch(closeIfEnded),
   };
 }
 
