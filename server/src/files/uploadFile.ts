@@ -1,6 +1,5 @@
 import type { UploadedFile } from '@paraph/domain/schemas/files';
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,8 +13,6 @@ import { uploadKey } from './fileKeys';
 import { insertFile } from './fileRows';
 import type { FileSource } from './makeWorkingPdf';
 import { partPath, type ReceivedPart } from './receiveParts';
-
-const COPY_CHUNK_BYTES = 1024 * 1024;
 
 interface UploadRequest {
   ownerId: string;
@@ -80,12 +77,7 @@ async function storeUploads(
 ): Promise<void> {
   await Promise.all(
     file.uploads.map(({ key }, index) =>
-      storage.write(
-        key,
-        createReadStream(partPath(folder, index), {
-          highWaterMark: COPY_CHUNK_BYTES,
-        }),
-      ),
+      storage.copyIn(key, partPath(folder, index)),
     ),
   );
 }

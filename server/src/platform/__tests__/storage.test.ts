@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -7,6 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { startSeaweed, weedProgram } from '../../../../dev/standIns/seaweed';
+import { repoPath } from '../repoPath';
 import { openDiskStorage } from '../storage/diskStorage';
 import { openS3Storage } from '../storage/s3Storage';
 
@@ -28,6 +29,15 @@ function behavesAsStorage() {
 
     expect(size).toBe(scan.length);
     expect(scan.equals(await buffer(stream))).toBe(true);
+  });
+
+  it('copies in a file of this machine, and leaves it there', async () => {
+    const source = repoPath('assets/fonts/Manrope-Bold.ttf');
+
+    await storage.copyIn('files/g/upload-1', source);
+
+    const stored = await storage.read('files/g/upload-1');
+    expect(stored.equals(await readFile(source))).toBe(true);
   });
 
   it('keeps nothing of a stream that breaks', async () => {

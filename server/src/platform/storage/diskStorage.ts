@@ -9,6 +9,10 @@ import type { Storage } from './storage';
 
 // Without this file, the directory is only the place where a volume was mounted.
 const MARKER = '.paraph-store';
+const OWNER_ONLY = 0o600;
+
+/** Writes a new file, and syncs it. */
+type Fill = (file: string) => Promise<void>;
 
 export async function openDiskStorage(directory: string): Promise<Storage> {
   const root = path.resolve(directory);
@@ -23,13 +27,28 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
     return resolved;
   }
 
+  async function store(key: string, fill: Fill): Promise<void> {
+    await fs.access(pathOf(MARKER));
+    await writeDurably(pathOf(key), fill);
+    // The volume may have gone in between.
+    await fs.access(pathOf(MARKER));
+  }
+
   return {
-    async write(key, content) {
-      await fs.access(pathOf(MARKER));
-      await writeDurably(pathOf(key), content);
-      // The volume may have gone in between.
-      await fs.access(pathOf(MARKER));
-    },
+    write: (key, content) =>
+      store(key, file =>
+        // fs.writeFile would come back to the event loop for every half megabyte.
+        pipeline(
+          content instanceof Readable ? content : Readable.from([content]),
+          createWriteStream(file, { mode: OWNER_ONLY, flush: true }),
+        ),
+      ),
+    copyIn: (key, source) =>
+      store(key, async file => {
+        await fs.copyFile(source, file);
+        await fs.chmod(file, OWNER_ONLY);
+        await sync(file);
+      }),
     read: async key => fs.readFile(pathOf(key)),
     async open(key) {
       const file = await fs.open(pathOf(key));
@@ -47,10 +66,7 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
   };
 }
 
-async function writeDurably(
-  target: string,
-  content: Uint8Array | Readable,
-): Promise<void> {
+async function writeDurably(target: string, fill: Fill): Promise<void> {
   const folder = path.dirname(target);
   const partial = `${target}.${randomUUID()}.partial`;
 
@@ -59,11 +75,7 @@ async function writeDurably(
     mode: 0o700,
   });
   try {
-    // fs.writeFile would come back to the event loop for every half megabyte.
-    await pipeline(
-      content instanceof Readable ? content : Readable.from([content]),
-      createWriteStream(partial, { mode: 0o600, flush: true }),
-    );
+    await fill(partial);
     await fs.rename(partial, target);
   } catch (error) {
     await fs.rm(partial, { force: true });
@@ -72,13 +84,13 @@ async function writeDurably(
 
   // A new name survives a power cut only once the folder that lists it is synced.
   await Promise.all([
-    syncFolder(folder),
-    firstNewFolder && syncFolder(path.dirname(firstNewFolder)),
+    sync(folder),
+    firstNewFolder && sync(path.dirname(firstNewFolder)),
   ]);
 }
 
-async function syncFolder(folder: string): Promise<void> {
-  const handle = await fs.open(folder);
+async function sync(fileOrFolder: string): Promise<void> {
+  const handle = await fs.open(fileOrFolder);
   try {
     await handle.sync();
   } finally {

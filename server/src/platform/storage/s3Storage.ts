@@ -1,9 +1,12 @@
 import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
+import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import type { Storage, StoredFile } from './storage';
+
+const COPY_CHUNK_BYTES = 1024 * 1024;
 
 export interface S3Settings {
   endpoint: string;
@@ -37,12 +40,19 @@ export async function openS3Storage(settings: S3Settings): Promise<Storage> {
     return { stream: Body, size: ContentLength };
   }
 
+  async function write(
+    Key: string,
+    Body: Uint8Array | Readable,
+  ): Promise<void> {
+    await new Upload({ client, params: { Bucket, Key, Body } }).done();
+  }
+
   return {
     open,
     read: async key => buffer((await open(key)).stream),
-    async write(Key, Body) {
-      await new Upload({ client, params: { Bucket, Key, Body } }).done();
-    },
+    write,
+    copyIn: (key, path) =>
+      write(key, createReadStream(path, { highWaterMark: COPY_CHUNK_BYTES })),
     async has(Key) {
       try {
         await client.headObject({ Bucket, Key });

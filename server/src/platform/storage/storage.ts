@@ -9,6 +9,8 @@ export interface StoredFile {
 export interface Storage {
   /** Once this resolves the file is whole and durable. Before, it is absent. */
   write(key: string, content: Uint8Array | Readable): Promise<void>;
+  /** The same for a file on this machine, which stays where it is. */
+  copyIn(key: string, path: string): Promise<void>;
   read(key: string): Promise<Buffer>;
   open(key: string): Promise<StoredFile>;
   has(key: string): Promise<boolean>;
