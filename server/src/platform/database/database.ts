@@ -34,6 +34,8 @@ const CONNECT_TIMEOUT_MS = 30_000;
 const CONNECTION_SETTINGS = [
   // PostgreSQL would spend longer compiling a list's query than running it.
   'set jit = off',
+  // The default is for spinning disks, and makes it shun an index for a few rows.
+  'set random_page_cost = 1.1',
   // A machine that loses power says no goodbye, and would keep its locks for hours.
   "set idle_in_transaction_session_timeout = '2min'",
 ].join(';');
