@@ -2,7 +2,6 @@ import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 
 import type { Storage, StoredFile } from './storage';
 
@@ -49,7 +48,8 @@ export async function openS3Storage(settings: S3Settings): Promise<Storage> {
 
   return {
     open,
-    read: async key => buffer((await open(key)).stream),
+    // `buffer` of stream/consumers would copy the file several times.
+    read: async key => Buffer.concat(await (await open(key)).stream.toArray()),
     write,
     copyIn: (key, path) =>
       write(key, createReadStream(path, { highWaterMark: COPY_CHUNK_BYTES })),
