@@ -28,7 +28,7 @@ export class Threads {
     idleTimeout: SPARE_THREAD_IDLE_MS,
     resourceLimits: {
       maxOldGenerationSizeMb: 512,
-      maxYoungGenerationSizeMb: 24,
+      maxYoungGenerationSizeMb: 12,
     },
     // A thread that blocks while it waits never collects its garbage.
     atomics: 'disabled',
