@@ -15,9 +15,9 @@ export function filterConditions(
   const { group, statuses = [] } = query;
   const { start, end } = dateRangeOf(query, now);
   const words = [
-    ...hasWords(sql`title || ' ' || sender || ' ' || recipients`, query.search),
-    ...hasWords(sql`recipients`, query.recipient),
-    ...hasWords(sql`sender`, query.sender),
+    ...hasWords([sql`title`, sql`sender`, sql`recipients`], query.search),
+    ...hasWords([sql`recipients`], query.recipient),
+    ...hasWords([sql`sender`], query.sender),
   ];
 
   const conditions: Condition[] = [];
@@ -40,18 +40,28 @@ export function filterConditions(
   return conditions;
 }
 
-/** One condition a word, so that the words may come in any order. */
+/** One condition a word, so that each may stand anywhere in any of the texts. */
 export function hasWords(
-  searchableText: Expression<unknown>,
+  searchableTexts: Expression<unknown>[],
   typed = '',
 ): Condition[] {
-  return [...new Set(typed.match(/\S+/g))].map(
-    word => sql`strpos(${searchableText}, searchable(${word})) > 0`,
-  );
+  return [...new Set(typed.match(/\S+/g))].map(word => {
+    const inEach = searchableTexts.map(
+      text => sql`${text} like ${patternFor(word)}`,
+    );
+    return sql`(${sql.join(inEach, sql` or `)})`;
+  });
+}
+
+/** A typed % or _ stays plain text. Folding can make one, so it comes first. */
+function patternFor(word: string): Expression<string> {
+  const wildcard = String.raw`[%_\\]`;
+  const escaped = String.raw`\\\&`;
+  return sql`'%' || regexp_replace(searchable(${word}), ${wildcard}, ${escaped}, 'g') || '%'`;
 }
 
 export function hasSearchText(conditions: Condition[]): Condition {
-  return sql`(
-    select ${sql.join(conditions, sql` and `)} from search_texts
-    where document_id = documents.id)`;
+  return sql`exists (
+    select from search_texts
+    where document_id = documents.id and ${sql.join(conditions, sql` and `)})`;
 }

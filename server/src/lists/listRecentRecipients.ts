@@ -20,7 +20,7 @@ export function listRecentRecipients(
     .where('ownerId', '=', user.id)
     .where('status', '<>', 'draft')
     .$if(search !== '', query =>
-      query.where(hasSearchText(hasWords(sql`recipients`, search))),
+      query.where(hasSearchText(hasWords([sql`recipients`], search))),
     )
     .orderBy('updatedAt', 'desc')
     .limit(DOCUMENTS_TO_LOOK_AT);
@@ -32,7 +32,7 @@ export function listRecentRecipients(
     .select(['name', 'email', 'phone', 'latest.sentAt'])
     .where('email', '<>', user.email)
     .where(eb =>
-      eb.and(hasWords(sql`searchable(name || ' ' || email)`, search)),
+      eb.and(hasWords([sql`searchable(name || ' ' || email)`], search)),
     )
     .orderBy('email')
     .orderBy('latest.sentAt', 'desc');

@@ -56,6 +56,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await sql`
     create extension if not exists unaccent;
+    create extension if not exists pg_trgm;
 
     -- The pattern is the accents of Latin, Greek and Cyrillic, and the vowel
     -- marks of Hebrew and Arabic. ICU knows case whatever the database's locale.
@@ -72,6 +73,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sender text not null,
       recipients text not null
     );
+    create index search_texts_by_trigram on search_texts using gin (
+      title gin_trgm_ops, sender gin_trgm_ops, recipients gin_trgm_ops);
 
     create function refresh_search_text() returns trigger
     language plpgsql as $$
