@@ -7,8 +7,8 @@ import {
   startDraft,
 } from '../../../reducers/drafts/draftEdits';
 import { draftActions } from '../../../reducers/drafts/draftsSlice';
-import { selectDraft } from '../../../reducers/drafts/selectors';
 import { removeUnusedFiles } from '../../../reducers/drafts/draftStorage';
+import { selectDraft } from '../../../reducers/drafts/selectors';
 import { titleFrom } from '../../../reducers/drafts/sources';
 import type {
   DraftPatch,
