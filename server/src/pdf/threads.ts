@@ -13,8 +13,8 @@ const SPARE_THREAD_IDLE_MS = 15_000;
 const POLL_MS = 20;
 
 /**
- * Node 24 aborts the whole process if a thread is ended while it imports a
- * CommonJS module. So a thread that is still loading is never stopped, and gets
+ * Node 24 aborts the whole process if a thread is ended while it loads its
+ * modules. So a thread that is still loading is never stopped, and gets
  * no task, whose timeout would stop it.
  */
 export class Threads {

@@ -17,7 +17,8 @@ import { tasks } from './tasks';
 sharp.cache(false);
 
 // Piscina takes its first thread for loaded at once, so each one says when it is.
-parentPort?.postMessage(threadId);
+// That waits a turn, because the thread is still loading while this line runs.
+setImmediate(() => parentPort?.postMessage(threadId));
 
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;
