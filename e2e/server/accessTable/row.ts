@@ -78,7 +78,7 @@ export function send(
     .as(scene[caller].accessToken)
     .request(
       method,
-      `${path}?${new URLSearchParams(query)}`,
+      query ? `${path}?${new URLSearchParams(query)}` : path,
       method === 'GET' ? undefined : body,
     );
 }
