@@ -68,7 +68,7 @@ export function send(
   scene: Scene,
   caller: CallerName,
   route: string,
-  { params = {}, query = {}, body }: Request,
+  { params = {}, query, body }: Request,
 ) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/:\w+|\*/g, name =>
