@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { parentPort, threadId } from 'node:worker_threads';
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 import sharp from 'sharp';
@@ -15,10 +16,6 @@ import { tasks } from './tasks';
 
 // No image is read twice, so sharp's cache would only hold on to memory.
 sharp.cache(false);
-
-// Piscina takes its first thread for loaded at once, so each one says when it is.
-// That waits a turn, because the thread is still loading while this line runs.
-setImmediate(() => parentPort?.postMessage(threadId));
 
 const handlers: { [Name in TaskName]: (input: TaskInput<Name>) => unknown } =
   tasks;
@@ -41,7 +38,7 @@ function withBytesMoved(result: unknown): unknown {
   });
 }
 
-export default async function runTask<Name extends TaskName>({
+async function runTask<Name extends TaskName>({
   name,
   input,
 }: TaskCall<Name>): Promise<unknown> {
@@ -54,3 +51,16 @@ export default async function runTask<Name extends TaskName>({
     throw error;
   }
 }
+
+/**
+ * Piscina takes its first thread for loaded at once, so each one says when it
+ * is. That must come after its modules have finished, a turn from now, and
+ * before Piscina offers it a waiting task, which it does once this resolves.
+ */
+async function announceLoaded(): Promise<typeof runTask> {
+  await nextTurn();
+  parentPort?.postMessage(threadId);
+  return runTask;
+}
+
+export default announceLoaded();
