@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterAll, expect, it, vi } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { makeSealCertificate } from '../../../../dev/standIns/sealCertificate';
 import { createPdfPool } from '../pool';
@@ -87,4 +87,16 @@ it('rehearses a seal, and gives nothing of it back', async () => {
   const key = await loadSealKey(p12, password);
 
   await expect(pool.run('rehearse', key)).resolves.toBeUndefined();
+});
+
+it('gives a waiting task to a spare thread while another hangs', async () => {
+  const fresh = createPdfPool();
+  onTestFinished(() => fresh.close());
+
+  const first = await Promise.race([
+    fresh.run('renderPage', endless, { timeoutMs: 30_000 }),
+    fresh.run('readPageText', { pdf: rawPdf(), page: 1 }),
+  ]);
+
+  expect(first).toBe('Lease');
 });
