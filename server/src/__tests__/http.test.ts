@@ -135,6 +135,15 @@ it('lets no cache keep a reply', async () => {
   );
 });
 
+it.each(['/health', '/me', '/no-such-page'])(
+  'lets no other site frame the reply to %s',
+  async path => {
+    const { headers } = await server.api.get(path);
+
+    expect(headers.get('x-frame-options')).toBe('DENY');
+  },
+);
+
 it('believes no forwarded address unless a proxy is trusted', async () => {
   await server.api
     .withHeaders({ 'x-forwarded-for': '192.0.2.1' })

@@ -1,10 +1,4 @@
-import {
-  createHmac,
-  hkdfSync,
-  subtle,
-  timingSafeEqual,
-  type webcrypto,
-} from 'node:crypto';
+import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 
 type Part = string | number;
 
@@ -14,19 +8,21 @@ export interface Keys {
   digest(purpose: string, ...parts: Part[]): string;
   matches(digest: string, purpose: string, ...parts: Part[]): boolean;
   /** For signing and checking JWTs. */
-  tokenKey(purpose: string): Promise<webcrypto.CryptoKey>;
+  tokenKey(purpose: string): Buffer;
 }
 
 const KEY_BYTES = 32;
-const HS256 = { name: 'HMAC', hash: 'SHA-256' };
 
 export function createKeys(appSecret: string): Keys {
-  const derive = oncePerPurpose(
-    purpose =>
-      new Uint8Array(
-        hkdfSync('sha256', appSecret, 'paraph', purpose, KEY_BYTES),
-      ),
-  );
+  const derived = new Map<string, Buffer>();
+
+  function derive(purpose: string): Buffer {
+    const key =
+      derived.get(purpose) ??
+      Buffer.from(hkdfSync('sha256', appSecret, 'paraph', purpose, KEY_BYTES));
+    derived.set(purpose, key);
+    return key;
+  }
 
   function digest(purpose: string, ...parts: Part[]): string {
     return createHmac('sha256', derive(purpose))
@@ -43,22 +39,6 @@ export function createKeys(appSecret: string): Keys {
         given.length === expected.length && timingSafeEqual(given, expected)
       );
     },
-    tokenKey: oncePerPurpose(purpose =>
-      subtle.importKey('raw', derive(purpose), HS256, false, [
-        'sign',
-        'verify',
-      ]),
-    ),
-  };
-}
-
-function oncePerPurpose<Key>(
-  make: (purpose: string) => Key,
-): (purpose: string) => Key {
-  const made = new Map<string, Key>();
-  return purpose => {
-    const key = made.get(purpose) ?? make(purpose);
-    made.set(purpose, key);
-    return key;
+    tokenKey: derive,
   };
 }

@@ -62,7 +62,7 @@ export async function issueSigningToken(
       : new Refusal(403, 'not_allowed', 'You can sign only for yourself.');
   });
 
-  return { token: await issueToken(services, appSigningToken, claims) };
+  return { token: issueToken(services, appSigningToken, claims) };
 }
 
 function startHosting(

@@ -61,7 +61,7 @@ export async function openSigning(
     throw refusal;
   }
 
-  const accessToken = await issueToken(services, signingSessionToken, claims);
+  const accessToken = issueToken(services, signingSessionToken, claims);
   return { accessToken, documentId, recipientId, consented };
 }
 

@@ -27,7 +27,7 @@ export async function readSigningClaims(
   kind: TokenKind<SigningClaims>,
   token: string,
 ): Promise<SigningClaims | null> {
-  const claims = (await readToken(services, kind, token))?.claims ?? null;
+  const claims = readToken(services, kind, token)?.claims ?? null;
   if (!claims?.signInId) {
     return claims;
   }

@@ -1,5 +1,5 @@
-import { type Duration, later } from '@paraph/domain/rules/time';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { type Duration, millisecondsIn } from '@paraph/domain/rules/time';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { z } from 'zod';
 
 import type { Services } from '../services';
@@ -13,39 +13,40 @@ export interface TokenKind<Claims> {
   lifetime: Duration;
 }
 
-export async function issueToken<Claims>(
+export function issueToken<Claims>(
   { clock, keys }: TokenServices,
   kind: TokenKind<Claims>,
   claims: NoInfer<Claims>,
-): Promise<string> {
-  return new SignJWT({ claims })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(later(clock.now(), kind.lifetime))
-    .sign(await keys.tokenKey(kind.purpose));
+): string {
+  const sign = createSigner({
+    key: keys.tokenKey(kind.purpose),
+    algorithm: 'HS256',
+    clockTimestamp: clock.now().getTime(),
+    expiresIn: millisecondsIn(kind.lifetime),
+  });
+  return sign({ claims });
 }
 
 /** Null for a token that is forged, lapsed or of another kind. */
-export async function readToken<Claims>(
+export function readToken<Claims>(
   { clock, keys }: TokenServices,
   kind: TokenKind<Claims>,
   token: string,
-): Promise<{ claims: Claims; expiresAt: Date } | null> {
+): { claims: Claims; expiresAt: Date } | null {
+  const verify = createVerifier({
+    key: keys.tokenKey(kind.purpose),
+    algorithms: ['HS256'],
+    requiredClaims: ['exp'],
+    clockTimestamp: clock.now().getTime(),
+  });
   try {
-    const { payload } = await jwtVerify<{ exp: number }>(
-      token,
-      await keys.tokenKey(kind.purpose),
-      {
-        algorithms: ['HS256'],
-        requiredClaims: ['exp'],
-        currentDate: clock.now(),
-      },
-    );
+    const { claims, exp } = verify(token) as { claims: unknown; exp: number };
     return {
-      claims: kind.claims.parse(payload.claims),
-      expiresAt: new Date(payload.exp * 1000),
+      claims: kind.claims.parse(claims),
+      expiresAt: new Date(exp * 1000),
     };
   } catch (error) {
-    if (error instanceof errors.JOSEError) {
+    if (error instanceof TokenError) {
       return null;
     }
     throw error;

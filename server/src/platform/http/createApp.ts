@@ -1,10 +1,10 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
 import {
   serializerCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
 
 import type { Caller } from '../auth/caller';
@@ -46,7 +46,7 @@ export async function createApp(
   });
 
   logRequests(app);
-  await setSafeHeaders(app);
+  setSafeHeaders(app);
   await limitRequestRate(app, config.rateLimitScale);
   return app;
 }
@@ -76,14 +76,18 @@ function describeCaller(caller: Caller): object {
   return { kind: caller.kind, userId: caller.user.id };
 }
 
-async function setSafeHeaders(app: App): Promise<void> {
-  await app.register(helmet, {
+function setSafeHeaders(app: App): void {
+  // Fastify's plugin for Helmet would work them out again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The pages load only their own files, and on loopback they use plain HTTP.
       directives: { upgradeInsecureRequests: null, frameAncestors: ["'none'"] },
     },
     frameguard: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   app.addHook('onSend', (_request, reply, _payload, done) => {
     if (!reply.hasHeader('cache-control')) {
       reply.header('cache-control', 'no-store');
