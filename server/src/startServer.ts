@@ -3,6 +3,7 @@ import { jobStarters } from './features';
 import { createPdfPool } from './pdf/pool';
 import { createDb, createPool } from './platform/database/database';
 import { migrate } from './platform/database/migrate';
+import { createRunPrepared } from './platform/database/prepared';
 import { closeApp } from './platform/http/closeApp';
 import { openJobs } from './platform/jobs/jobs';
 import { createKeys } from './platform/keys';
@@ -48,6 +49,7 @@ async function openServices(surroundings: Surroundings): Promise<Services> {
   return {
     ...surroundings,
     db,
+    runPrepared: createRunPrepared(pool, db),
     pdf: createPdfPool(),
     keys: createKeys(config.appSecret),
     live: createLive(config, clock, log),

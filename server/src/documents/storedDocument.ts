@@ -1,4 +1,5 @@
 import type { Parties } from '@paraph/domain/rules/parties';
+import type { Instant } from '@paraph/domain/rules/time';
 import type { Person } from '@paraph/domain/schemas/common';
 import type { Recipient } from '@paraph/domain/schemas/recipients';
 
@@ -13,9 +14,12 @@ export interface StoredDocument {
   recipients: RecipientRow[];
 }
 
-// A list selects only these columns.
+type OrText<Value> = Value extends Date ? Instant : Value;
+type WithInstants<Row> = { [Column in keyof Row]: OrText<Row[Column]> };
+
+// A list selects only these columns, and gets their times as text.
 export type SummaryDocumentRow = Pick<
-  DocumentRow,
+  WithInstants<DocumentRow>,
   | 'id'
   | 'ownerId'
   | 'teamId'
@@ -34,7 +38,7 @@ export type SummaryDocumentRow = Pick<
   | 'completedAt'
 >;
 export type SummaryRecipientRow = Pick<
-  RecipientRow,
+  WithInstants<RecipientRow>,
   Exclude<keyof Recipient, 'hasAccessCode'> | 'accessCodeHash'
 >;
 

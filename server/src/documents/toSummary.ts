@@ -1,4 +1,5 @@
 import { isExpiringSoon, phaseOf } from '@paraph/domain/rules/status';
+import type { Instant } from '@paraph/domain/rules/time';
 import type {
   Attention,
   DocumentSummary,
@@ -12,6 +13,10 @@ import {
   type SummaryRows,
 } from './storedDocument';
 import { isOnSendersSide } from './viewer';
+
+function toTimestamp(instant: Instant): string {
+  return typeof instant === 'string' ? instant : instant.toISOString();
+}
 
 function toRecipient(row: SummaryRecipientRow, viewer: Viewer): Recipient {
   const seesAll = isOnSendersSide(viewer) || row.id === viewer.recipientId;
@@ -27,7 +32,7 @@ function toRecipient(row: SummaryRecipientRow, viewer: Viewer): Recipient {
     colourIndex: row.colourIndex,
     state: row.state,
     declineReason: row.declineReason,
-    completedAt: row.completedAt?.toISOString() ?? null,
+    completedAt: row.completedAt && toTimestamp(row.completedAt),
     problem: isOnSendersSide(viewer) ? row.problem : null,
   };
 }
@@ -73,10 +78,10 @@ export function toSummary(
     enforceOrder: document.enforceOrder,
     pageCount: document.pageCount,
     recipients: recipients.map(row => toRecipient(row, viewer)),
-    createdAt: document.createdAt.toISOString(),
-    updatedAt: document.updatedAt.toISOString(),
-    sentAt: document.sentAt?.toISOString() ?? null,
-    expiresAt: document.expiresAt?.toISOString() ?? null,
-    completedAt: document.completedAt?.toISOString() ?? null,
+    createdAt: toTimestamp(document.createdAt),
+    updatedAt: toTimestamp(document.updatedAt),
+    sentAt: document.sentAt && toTimestamp(document.sentAt),
+    expiresAt: document.expiresAt && toTimestamp(document.expiresAt),
+    completedAt: document.completedAt && toTimestamp(document.completedAt),
   };
 }

@@ -1,44 +1,66 @@
+import { MAX_LIST_SIZE } from '@paraph/domain/limits';
 import type { List } from '@paraph/domain/schemas/common';
 import type { DocumentSummary } from '@paraph/domain/schemas/documents';
 import type { DocumentQuery } from '@paraph/domain/schemas/lists';
 import { type RawBuilder, sql } from 'kysely';
 
+import { toSummary } from '../documents/toSummary';
+import { viewerOf } from '../documents/viewer';
 import type { CallerUser } from '../platform/auth/caller';
 import type { Services } from '../platform/services';
 import { filterConditions } from './filters';
 import { isPastCursor, toPage } from './keyset';
-import { summarise, SUMMARY_COLUMNS, type SummaryRow } from './summaryRows';
+import { type ListedRow, SUMMARY_COLUMNS } from './summaryColumns';
 import { visibleParts } from './visibility';
 
 export async function listDocuments(
-  { db, clock }: Services,
+  { db, runPrepared, clock }: Services,
   user: CallerUser,
   query: DocumentQuery,
 ): Promise<List<DocumentSummary>> {
   const { direction, limit, cursor } = query;
   const now = clock.now();
   const sortTime = sortTimeOf(query);
+  const filters = filterConditions(query, user, now);
   const conditions = [
-    ...filterConditions(query, user, now),
+    ...filters,
     isPastCursor(cursor, [sortTime, sql`documents.id`], direction),
   ];
 
   const way = direction === 'asc' ? sql`asc` : sql`desc`;
-  const firstRows = sql`order by sort_time ${way}, id ${way} limit ${limit + 1}`;
+  const inOrder = sql`order by sort_time ${way}, id ${way}`;
 
   // Each part gives its own first rows, and the page is the first of those.
+  // With its limit as a parameter, a part would be planned anew each time.
   const parts = visibleParts(user, query.scope).map(
     isVisible => sql`(
       select *, ${sortTime} as sort_time from documents
-      where ${sql.join([isVisible, ...conditions], sql` and `)} ${firstRows})`,
+      where ${sql.join([isVisible, ...conditions], sql` and `)}
+      ${inOrder} limit ${sql.lit(MAX_LIST_SIZE + 1)})`,
   );
-  const { rows } = await sql<SummaryRow & { sortTime: Date }>`
-    select sort_time, ${SUMMARY_COLUMNS}
-    from (${sql.join(parts, sql` union all `)}) as documents ${firstRows}
-  `.execute(db);
+  // Node reads one JSON value much faster than rows and columns.
+  const list = sql<{ rows: ListedRow[] | null }>`
+    select json_agg(page) as rows from (
+      select ${SUMMARY_COLUMNS}
+      from (${sql.join(parts, sql` union all `)}) as documents
+      ${inOrder} limit ${limit + 1}
+    ) as page`;
 
-  const page = toPage(rows, limit, row => [row.sortTime, row.document.id]);
-  return { ...page, items: page.items.map(row => summarise(row, user, now)) };
+  // The best plan for a filter depends on its values, so that one is not kept.
+  const [found] =
+    filters.length > 0
+      ? (await list.execute(db)).rows
+      : await runPrepared(list);
+
+  const page = toPage(found?.rows ?? [], limit, row => [
+    new Date(row.sortTime),
+    row.id,
+  ]);
+  const items = page.items.map(row => {
+    const stored = { document: row, recipients: row.recipients };
+    return toSummary(stored, viewerOf(stored, user), now);
+  });
+  return { ...page, items };
 }
 
 function sortTimeOf({ sort, direction }: DocumentQuery): RawBuilder<Date> {

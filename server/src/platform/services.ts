@@ -3,6 +3,7 @@ import type { SealKey } from '../pdf/seal/sealKey';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './database/database';
+import type { RunPrepared } from './database/prepared';
 import type { ResolveHost } from './dns';
 import type { Jobs } from './jobs/jobs';
 import type { Keys } from './keys';
@@ -32,6 +33,7 @@ export interface Surroundings {
 
 export interface Services extends Surroundings {
   db: Db;
+  runPrepared: RunPrepared;
   jobs: Jobs;
   live: Live;
   keys: Keys;

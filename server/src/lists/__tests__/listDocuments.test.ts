@@ -6,7 +6,9 @@ import {
   aRecipient,
   saveDraft,
   sendDocument,
+  untilCompleted,
 } from '../../documents/__tests__/support/drafts';
+import { finishDocument } from '../../sealing/__tests__/support/sealed';
 import { listAll, titlesIn } from './support/lists';
 
 const server = useTestServer();
@@ -134,6 +136,31 @@ describe('a list of three requests and a draft', () => {
 
     expect([status, body.code]).toEqual([400, 'invalid_cursor']);
   });
+});
+
+it.each([
+  ['a plain', {}],
+  ['a filtered', { group: 'completed' }],
+])('says in %s list what the document itself says', async (_kind, query) => {
+  const { owner, id } = await finishDocument(server);
+  const document = await untilCompleted(owner, id);
+
+  const [row] = await listAll(owner, query);
+
+  expect(document).toMatchObject(row);
+});
+
+it('still lists once a newer server has added a column', async () => {
+  const owner = await signUp(server);
+  await saveDraft(owner, { title: 'Lease' });
+  await titlesIn(owner);
+
+  await server.services.db.schema
+    .alterTable('documents')
+    .addColumn('addedLater', 'text')
+    .execute();
+
+  expect(await titlesIn(owner)).toEqual(['Lease']);
 });
 
 it('pages through documents of the same moment without repeating or missing one', async () => {

@@ -1,6 +1,5 @@
 import {
   CamelCasePlugin,
-  CompiledQuery,
   Kysely,
   PostgresDialect,
   type Transaction,
@@ -30,6 +29,8 @@ export type Tx = Transaction<Tables> & {
 };
 
 const CONNECT_TIMEOUT_MS = 30_000;
+// Sooner than a firewall or a load balancer forgets a quiet connection.
+const KEEP_ALIVE_MS = 30_000;
 
 const CONNECTION_SETTINGS = [
   // PostgreSQL would spend longer compiling a list's query than running it.
@@ -48,7 +49,11 @@ export function createPool(url: string, size: number, log: Log): pg.Pool {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A new connection's first queries are slow, so none is closed for being idle.
+    idleTimeoutMillis: 0,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    onConnect: connection => connection.query(CONNECTION_SETTINGS),
     types,
   });
 
@@ -63,12 +68,7 @@ export function createPool(url: string, size: number, log: Log): pg.Pool {
 
 export function createDb(pool: pg.Pool): Db {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool,
-      async onCreateConnection(connection) {
-        await connection.executeQuery(CompiledQuery.raw(CONNECTION_SETTINGS));
-      },
-    }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
