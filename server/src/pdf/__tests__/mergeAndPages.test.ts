@@ -7,6 +7,7 @@ import { mergePdfs } from '../merge/mergePdfs';
 import { treeEntries } from '../merge/trees';
 import { dictsOf, resolverOf } from '../objects';
 import { extractPage } from '../pages/extractPage';
+import { pdfium, withDocument, withPage } from '../pdfium';
 import { inkOn, sourceOf } from './support/looks';
 import { edited, formPdf, rawPdf, stream, text } from './support/rawPdf';
 
@@ -111,6 +112,44 @@ describe('merging', () => {
       )
       .map(tag => tag.getString('Alt').asString());
     expect(descriptions).toEqual(['First', 'Second']);
+  });
+});
+
+describe('pages of different sizes', () => {
+  const letter = rawPdf();
+  const square = rawPdf({ page: '/MediaBox[100 100 400 400]' });
+
+  function widthByPdfium(pdf: Uint8Array, page: number) {
+    return withDocument(pdf, document =>
+      withPage(document, page, pdfium.FPDF_GetPageWidthF),
+    );
+  }
+
+  it('keep them when merged', async () => {
+    const { pdf } = await merge(square, letter, square);
+
+    expect([1, 2, 3].map(page => widthByPdfium(pdf, page))).toEqual([
+      300, 612, 300,
+    ]);
+  });
+
+  it('keep them when cleaned', async () => {
+    const mixed = await merge(letter, square, letter);
+
+    const { pdf } = await cleanPdf(mixed.pdf);
+
+    expect([1, 2, 3].map(page => widthByPdfium(pdf, page))).toEqual([
+      612, 300, 612,
+    ]);
+  });
+
+  it.each([
+    [1, 300],
+    [2, 612],
+  ])('keep them when page %i stands alone', async (page, width) => {
+    const { pdf } = await merge(square, letter);
+
+    expect(widthByPdfium(await extractPage({ pdf, page }), 1)).toBe(width);
   });
 });
 

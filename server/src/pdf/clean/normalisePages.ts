@@ -4,18 +4,18 @@ import {
   PdfDict,
   PdfNumber,
   type PdfRef,
-  type Rectangle,
 } from '@libpdf/core';
 
 import { inherited, refTo, resolverOf } from '../objects';
 import { contentStreamsOf, unpackContent } from '../pageContent';
-import { numberArray } from '../seal/pdfObjects';
+import { cornersOf, replacePageTree } from '../pageTree';
 import { stateDepth } from './stateDepth';
 
 /**
- * Makes each page stand alone, and end in the graphics state that it began in,
- * so that whatever is drawn on it later needs only to be appended. libpdf
- * parses every page whenever it opens the file, so a page holds little itself.
+ * Makes each page inherit nothing but its size, and end in the graphics state
+ * that it began in, so that whatever is drawn on it later needs only to be
+ * appended. libpdf parses every page whenever it opens the file, so a page
+ * holds little itself.
  */
 export function normalisePages(pdf: PDF): void {
   const resolve = resolverOf(pdf);
@@ -28,16 +28,16 @@ export function normalisePages(pdf: PDF): void {
     return ref;
   }
 
-  for (const page of pdf.getPages()) {
+  const pages = pdf.getPages();
+  for (const page of pages) {
     const { dict } = page;
     const resources = inherited(dict, 'Resources', resolve);
     dict.set(
       'Resources',
       refTo(pdf, resources instanceof PdfDict ? resources : new PdfDict()),
     );
-    dict.set('MediaBox', corners(page.getMediaBox()));
     if (inherited(dict, 'CropBox', resolve)) {
-      dict.set('CropBox', corners(page.getCropBox()));
+      dict.set('CropBox', cornersOf(page.getCropBox()));
     }
     if (inherited(dict, 'Rotate', resolve)) {
       dict.set('Rotate', PdfNumber.of(page.rotation));
@@ -53,8 +53,5 @@ export function normalisePages(pdf: PDF): void {
     ]);
     dict.set('Contents', pdf.register(contents));
   }
-}
-
-function corners({ x, y, width, height }: Rectangle): PdfArray {
-  return numberArray([x, y, x + width, y + height]);
+  replacePageTree(pdf, pages);
 }

@@ -3,6 +3,7 @@ import { PDF, PdfNull, PdfRef } from '@libpdf/core';
 import { savePdf } from '../clean/savePdf';
 import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
 import { refTo, replaceEverywhere, resolverOf } from '../objects';
+import { replacePageTree, stateOwnSize } from '../pageTree';
 import { mergeBookmarks } from './mergeBookmarks';
 import { mergeLayers } from './mergeLayers';
 import { mergeTags } from './mergeTags';
@@ -25,12 +26,14 @@ export async function mergePdfs(parts: MergePart[]): Promise<WorkingPdf> {
     );
     append(merged, await PDF.load(part.pdf));
   }
+  replacePageTree(merged, merged.getPages());
   return { pdf: await savePdf(merged), pages: pageSizesOf(merged), formFields };
 }
 
 function append(merged: PDF, part: PDF): void {
-  const pages = part.getPages().map(page => page.dict);
+  const pages = part.getPages();
   const catalog = part.getCatalog();
+  pages.forEach(stateOwnSize);
   spellOutLinks(part);
   moveObjects(part, merged);
 
@@ -39,7 +42,7 @@ function append(merged: PDF, part: PDF): void {
   mergeTags(merged, catalog);
   merged.upgradeVersion(part.version);
   for (const page of pages) {
-    merged.insertPage(merged.getPageCount(), refTo(merged, page));
+    merged.insertPage(merged.getPageCount(), refTo(merged, page.dict));
   }
 }
 

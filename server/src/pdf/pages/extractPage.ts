@@ -1,14 +1,22 @@
-import { PDF, PdfArray, PdfDict, PdfName, PdfNumber } from '@libpdf/core';
+import { PDF, PdfDict } from '@libpdf/core';
 
 import { savePdf } from '../clean/savePdf';
 import { follow, type Resolve, resolverOf } from '../objects';
 import { contentStreamsOf, unpackContent } from '../pageContent';
+import { replacePageTree } from '../pageTree';
 import type { PageInput } from './renderPage';
 
 // Without its layers' settings, a viewer would show the hidden ones too.
-const CATALOG_ENTRIES = ['Type', 'OCProperties', 'OutputIntents', 'Lang'];
+const CATALOG_ENTRIES = [
+  'Type',
+  'Pages',
+  'OCProperties',
+  'OutputIntents',
+  'Lang',
+];
 const PAGE_ENTRIES = [
   'Type',
+  'Parent',
   'Contents',
   'Resources',
   'Group',
@@ -25,17 +33,10 @@ export async function extractPage(input: PageInput): Promise<Uint8Array> {
   if (!page) {
     throw new RangeError(`The PDF has no page ${input.page}.`);
   }
+  replacePageTree(pdf, [page]);
   keepOnly(pdf.getCatalog(), key => CATALOG_ENTRIES.includes(key));
   keepOnly(page.dict, key => PAGE_ENTRIES.includes(key));
   dropUnusedResources(page.dict, resolverOf(pdf));
-
-  const tree = pdf.createDict({
-    Type: PdfName.of('Pages'),
-    Kids: PdfArray.of(page.ref),
-    Count: PdfNumber.of(1),
-  });
-  page.dict.set('Parent', tree);
-  pdf.getCatalog().set('Pages', tree);
   return savePdf(pdf);
 }
 
