@@ -55,11 +55,29 @@ it.each([
   );
 });
 
-it('makes a page of a HEIC', async () => {
-  // sharp cannot write this format, so ImageMagick made the file.
-  const heic = await readFile(new URL('support/marked.heic', import.meta.url));
+// sharp cannot write this format, so ImageMagick made the file.
+const heic = await readFile(new URL('support/marked.heic', import.meta.url));
 
+it('makes a page of a HEIC', async () => {
   expect(await look(await upload(owner, heic))).toBe('wide, top left');
+});
+
+it('keeps two HEICs apart that are read at the same time', async () => {
+  const file = await settled(owner, send(owner, [heic, heic], '?turns=0,2'));
+
+  expect([await look(file, 1), await look(file, 2)]).toEqual([
+    'wide, top left',
+    'wide, bottom right',
+  ]);
+});
+
+it('keeps a slow photo ahead of a quick one', async () => {
+  const slow = await photo().resize(4000).jpeg().toBuffer();
+  const quick = await photo().rotate(90).jpeg().toBuffer();
+
+  const file = await settled(owner, send(owner, [slow, quick]));
+
+  expect(await look(file, 1)).toBe('wide, top left');
 });
 
 it.each([

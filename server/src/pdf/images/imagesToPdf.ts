@@ -1,6 +1,6 @@
-import type { PDF, PDFImage } from '@libpdf/core';
 import type { Size } from '@paraph/domain/rules/ink';
-import type { Sharp } from 'sharp';
+import pLimit from 'p-limit';
+import type { OutputInfo, Sharp } from 'sharp';
 
 import { normalisePages } from '../clean/normalisePages';
 import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
@@ -13,6 +13,8 @@ const PAGE_AREA_POINTS = 595.28 * 841.89;
 const MAX_PIXELS = 2480 * 3508;
 const MAX_LOSSLESS_BYTES = 1024 * 1024;
 const JPEG_QUALITY = 82;
+// Two pages are made at a time, but two larger images might not fit in memory.
+const MAX_MEGAPIXELS_SIDE_BY_SIDE = 16;
 
 export interface Photo {
   bytes: Uint8Array;
@@ -20,31 +22,52 @@ export interface Photo {
   quarterTurns: number;
 }
 
+interface Encoded {
+  data: Buffer;
+  info: OutputInfo;
+}
+
 /** One page for each image. Only pixels are kept, so location data is not. */
 export async function imagesToPdf(photos: Photo[]): Promise<WorkingPdf> {
+  const images = await encodePages(photos).catch((error: unknown) => {
+    throw error instanceof PdfRefusal ? error : damaged('image');
+  });
+
   const pdf = emptyPdf();
-  for (const photo of photos) {
-    await addPhoto(pdf, photo).catch((error: unknown) => {
-      throw error instanceof PdfRefusal ? error : damaged('image');
-    });
+  for (const { data, info } of images) {
+    const image =
+      info.format === 'png'
+        ? embedRgbPng(pdf, data, info)
+        : pdf.embedJpeg(data);
+    const size = withArea(image, PAGE_AREA_POINTS);
+    pdf.addPage(size).drawImage(image, { x: 0, y: 0, ...size });
   }
   normalisePages(pdf);
   return { pdf: await pdf.save(), pages: pageSizesOf(pdf), formFields: [] };
 }
 
-async function addPhoto(pdf: PDF, photo: Photo): Promise<void> {
-  const source = await openImage(photo.bytes);
-  assertPageLimit(pdf.getPageCount() + source.pageCount);
+async function encodePages(photos: Photo[]): Promise<Encoded[]> {
+  const sources = await Promise.all(
+    photos.map(async photo => ({
+      ...photo,
+      ...(await openImage(photo.bytes)),
+    })),
+  );
+  const pages = sources.flatMap(source =>
+    Array.from({ length: source.pageCount }, (_, index) => ({ source, index })),
+  );
+  assertPageLimit(pages.length);
 
-  for (let index = 0; index < source.pageCount; index++) {
-    const pixels = await prepare(
-      await source.readPage(index),
-      photo.quarterTurns,
-    );
-    const image = await embed(pdf, pixels, source.isLossy);
-    const size = withArea(image, PAGE_AREA_POINTS);
-    pdf.addPage(size).drawImage(image, { x: 0, y: 0, ...size });
-  }
+  const areSmall = sources.every(
+    ({ megapixels }) => megapixels <= MAX_MEGAPIXELS_SIDE_BY_SIDE,
+  );
+  const lane = pLimit(areSmall ? 2 : 1);
+  return lane
+    .map(pages, async ({ source, index }) => {
+      const image = await source.readPage(index);
+      return encode(await prepare(image, source.quarterTurns), source.isLossy);
+    })
+    .finally(() => lane.clearQueue());
 }
 
 async function prepare(image: Sharp, quarterTurns: number): Promise<Sharp> {
@@ -78,18 +101,15 @@ async function shapeOf(image: Sharp): Promise<Size> {
 }
 
 /** Scans and screenshots keep every pixel, unless that makes them large. */
-async function embed(
-  pdf: PDF,
-  image: Sharp,
-  isLossy: boolean,
-): Promise<PDFImage> {
+async function encode(image: Sharp, isLossy: boolean): Promise<Encoded> {
+  const withInfo = { resolveWithObject: true } as const;
   if (!isLossy) {
-    const png = await image.clone().png().toBuffer({ resolveWithObject: true });
+    const png = await image.clone().png().toBuffer(withInfo);
     if (png.data.length <= MAX_LOSSLESS_BYTES) {
-      return embedRgbPng(pdf, png.data, png.info);
+      return png;
     }
   }
-  return pdf.embedJpeg(await image.jpeg({ quality: JPEG_QUALITY }).toBuffer());
+  return image.jpeg({ quality: JPEG_QUALITY }).toBuffer(withInfo);
 }
 
 function withArea({ width, height }: Size, area: number): Size {

@@ -11,6 +11,8 @@ const HEIC_BYTES_A_PIXEL = 8;
 
 export interface OpenImage {
   pageCount: number;
+  /** Of its first page. */
+  megapixels: number;
   /** It came from a format that has already lost detail. */
   isLossy: boolean;
   /** Upright. Pages count from 0. */
@@ -18,12 +20,14 @@ export interface OpenImage {
 }
 
 export async function openImage(bytes: Uint8Array): Promise<OpenImage> {
-  const { format, compression, pages = 1 } = await open(bytes, 0).metadata();
+  const first = await open(bytes, 0).metadata();
+  const { format, compression, pages = 1 } = first;
   const isHeic = format === 'heif' && compression === 'hevc';
 
   return {
     // The further frames of other formats are an animation or a depth map.
     pageCount: format === 'tiff' ? pages : 1,
+    megapixels: megapixelsOf(first),
     isLossy: ['jpeg', 'heif', 'webp'].includes(format),
     async readPage(index) {
       const image = open(bytes, index);
@@ -63,8 +67,12 @@ async function decodeHeic(buffer: Uint8Array): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-function assertPixelLimit({ width, height }: Metadata, limit: number): void {
-  if (width * height > limit * 1_000_000) {
+function megapixelsOf({ width, height }: Metadata): number {
+  return (width * height) / 1_000_000;
+}
+
+function assertPixelLimit(image: Metadata, limit: number): void {
+  if (megapixelsOf(image) > limit) {
     throw new PdfRefusal({
       code: 'unpacks_too_large',
       message: `This image has more than ${limit} megapixels. Upload a smaller copy.`,
