@@ -1,10 +1,11 @@
 import type { UploadedFile } from '@paraph/domain/schemas/files';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { FileUpdate } from '../platform/database/tables/files';
+import { readWhole } from '../platform/readWhole';
 import type { Services } from '../platform/services';
 import { followConversion } from './conversions';
 import { convertFile } from './convertFile';
@@ -30,7 +31,7 @@ export async function uploadFile(
   try {
     const file = await describeFile(ownerId, await receiveInto(folder), turns);
     conversion = convertFile(services, file, index =>
-      readFile(partPath(folder, index)),
+      readWhole(partPath(folder, index)),
     );
 
     // The row comes first, so that the clean-up job finds whatever a crash leaves.

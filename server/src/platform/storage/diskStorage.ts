@@ -10,6 +10,8 @@ import type { Storage } from './storage';
 // Without this file, the directory is only the place where a volume was mounted.
 const MARKER = '.paraph-store';
 const OWNER_ONLY = 0o600;
+// In Node's own 64 KB, a large download takes twice as long.
+const CHUNK_BYTES = 512 * 1024;
 
 /** Writes a new file, and syncs it. */
 type Fill = (file: string) => Promise<void>;
@@ -53,7 +55,10 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
     async open(key) {
       const file = await fs.open(pathOf(key));
       const { size } = await file.stat();
-      return { stream: file.createReadStream(), size };
+      return {
+        stream: file.createReadStream({ highWaterMark: CHUNK_BYTES }),
+        size,
+      };
     },
     has: async key =>
       fs.access(pathOf(key)).then(
