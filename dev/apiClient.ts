@@ -8,14 +8,15 @@ export interface Reply<Body = unknown> {
 
 export interface UploadPart {
   name: string;
-  bytes: Uint8Array;
+  bytes: Uint8Array | Blob;
   type?: string;
 }
 
 export function toForm(parts: UploadPart[]): FormData {
   const form = new FormData();
   for (const { name, bytes, type } of parts) {
-    form.append('file', new Blob([new Uint8Array(bytes)], { type }), name);
+    const content = bytes instanceof Blob ? bytes : new Uint8Array(bytes);
+    form.append('file', new Blob([content], { type }), name);
   }
   return form;
 }
