@@ -1,11 +1,10 @@
 import type { Size } from '@paraph/domain/rules/ink';
-import pLimit from 'p-limit';
 import type { OutputInfo, Sharp } from 'sharp';
 
 import { normalisePages } from '../clean/normalisePages';
 import { emptyPdf, pageSizesOf, type WorkingPdf } from '../clean/workingPdf';
 import { assertPageLimit, damaged, PdfRefusal } from '../refusal';
-import { openImage } from './openImage';
+import { type OpenImage, openImage } from './openImage';
 import { embedRgbPng, readChunks } from './png';
 
 // A page has the shape of its image and the area of A4, at 300 dpi at most.
@@ -13,13 +12,16 @@ const PAGE_AREA_POINTS = 595.28 * 841.89;
 const MAX_PIXELS = 2480 * 3508;
 const MAX_LOSSLESS_BYTES = 1024 * 1024;
 const JPEG_QUALITY = 82;
-// Two pages are made at a time, but two larger images might not fit in memory.
-const MAX_MEGAPIXELS_SIDE_BY_SIDE = 16;
 
 export interface Photo {
   bytes: Uint8Array;
   /** Clockwise, from the way that the image is displayed. */
   quarterTurns: number;
+}
+
+interface Page {
+  source: Photo & OpenImage;
+  index: number;
 }
 
 interface Encoded {
@@ -58,16 +60,23 @@ async function encodePages(photos: Photo[]): Promise<Encoded[]> {
   );
   assertPageLimit(pages.length);
 
-  const areSmall = sources.every(
-    ({ megapixels }) => megapixels <= MAX_MEGAPIXELS_SIDE_BY_SIDE,
+  const atOnce = sources.every(source => source.isSmall) ? 2 : 1;
+  const encoded: Encoded[] = [];
+  for (let start = 0; start < pages.length; start += atOnce) {
+    const underWay = pages.slice(start, start + atOnce).map(encodePage);
+    // If one fails, the other must not go on in a thread that counts as free.
+    await Promise.allSettled(underWay);
+    encoded.push(...(await Promise.all(underWay)));
+  }
+  return encoded;
+}
+
+async function encodePage({ source, index }: Page): Promise<Encoded> {
+  const image = await prepare(
+    await source.readPage(index),
+    source.quarterTurns,
   );
-  const lane = pLimit(areSmall ? 2 : 1);
-  return lane
-    .map(pages, async ({ source, index }) => {
-      const image = await source.readPage(index);
-      return encode(await prepare(image, source.quarterTurns), source.isLossy);
-    })
-    .finally(() => lane.clearQueue());
+  return encode(image, source.isLossy);
 }
 
 async function prepare(image: Sharp, quarterTurns: number): Promise<Sharp> {

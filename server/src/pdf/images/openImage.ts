@@ -8,11 +8,12 @@ const MAX_MEGAPIXELS = 120;
 // The others are read a strip at a time, but HEIC is unpacked whole.
 const MAX_HEIC_MEGAPIXELS = 52;
 const HEIC_BYTES_A_PIXEL = 8;
+const SMALL_MEGAPIXELS = 16;
 
 export interface OpenImage {
   pageCount: number;
-  /** Of its first page. */
-  megapixels: number;
+  /** Two like it fit in memory. A TIFF's later pages may be of any size. */
+  isSmall: boolean;
   /** It came from a format that has already lost detail. */
   isLossy: boolean;
   /** Upright. Pages count from 0. */
@@ -23,11 +24,12 @@ export async function openImage(bytes: Uint8Array): Promise<OpenImage> {
   const first = await open(bytes, 0).metadata();
   const { format, compression, pages = 1 } = first;
   const isHeic = format === 'heif' && compression === 'hevc';
+  // The further frames of other formats are an animation or a depth map.
+  const pageCount = format === 'tiff' ? pages : 1;
 
   return {
-    // The further frames of other formats are an animation or a depth map.
-    pageCount: format === 'tiff' ? pages : 1,
-    megapixels: megapixelsOf(first),
+    pageCount,
+    isSmall: pageCount === 1 && megapixelsOf(first) <= SMALL_MEGAPIXELS,
     isLossy: ['jpeg', 'heif', 'webp'].includes(format),
     async readPage(index) {
       const image = open(bytes, index);
