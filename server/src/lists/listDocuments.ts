@@ -40,7 +40,8 @@ export async function listDocuments(
   );
   // Node reads one JSON value much faster than rows and columns.
   const list = sql<{ rows: ListedRow[] | null }>`
-    select json_agg(page) as rows from (
+    select json_agg(page order by "sortTime" collate "C" ${way}, id ${way}) as rows
+    from (
       select ${SUMMARY_COLUMNS}
       from (${sql.join(parts, sql` union all `)}) as documents
       ${inOrder} limit ${limit + 1}

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { open } from 'node:fs/promises';
 
 /**
@@ -7,12 +8,13 @@ import { open } from 'node:fs/promises';
 export async function readWhole(path: string): Promise<Buffer> {
   const file = await open(path);
   try {
-    const { size } = await file.stat();
-    const { buffer, bytesRead } = await file.read(Buffer.alloc(size));
-    if (bytesRead !== size) {
-      throw new Error(`Only ${bytesRead} of ${size} bytes could be read.`);
+    const bytes = Buffer.alloc((await file.stat()).size);
+    for (let filled = 0; filled < bytes.length;) {
+      const { bytesRead } = await file.read(bytes.subarray(filled));
+      assert(bytesRead > 0, 'The file became shorter while it was read.');
+      filled += bytesRead;
     }
-    return buffer;
+    return bytes;
   } finally {
     await file.close();
   }

@@ -53,7 +53,8 @@ export function createPool(url: string, size: number, log: Log): pg.Pool {
     idleTimeoutMillis: 0,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    onConnect: connection => connection.query(CONNECTION_SETTINGS),
+    // The pool waits for this, though its types do not say so.
+    onConnect: (connection): unknown => connection.query(CONNECTION_SETTINGS),
     types,
   });
 

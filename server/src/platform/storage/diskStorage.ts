@@ -5,6 +5,7 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { readWhole } from '../readWhole';
 import type { Storage } from './storage';
 
 // Without this file, the directory is only the place where a volume was mounted.
@@ -51,7 +52,7 @@ export async function openDiskStorage(directory: string): Promise<Storage> {
         await fs.chmod(file, OWNER_ONLY);
         await sync(file);
       }),
-    read: async key => fs.readFile(pathOf(key)),
+    read: async key => readWhole(pathOf(key)),
     async open(key) {
       const file = await fs.open(pathOf(key));
       const { size } = await file.stat();
