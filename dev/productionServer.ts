@@ -4,11 +4,15 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import manifest from '../package.json';
 import type { Site } from '../server/src/__tests__/support/testServer';
 import { repoPath } from '../server/src/platform/repoPath';
 import type { S3Settings } from '../server/src/platform/storage/s3Storage';
 import { findFreePorts } from './listen';
 import { waitUntil } from './waitUntil';
+
+/** What `npm start` gives to Node. */
+const START_OPTIONS = manifest.scripts.start.match(/--\S+/g) ?? [];
 
 /** The settings that a server cannot do without, and a free port. */
 export async function requiredSettings(site: Site): Promise<NodeJS.ProcessEnv> {
@@ -53,9 +57,13 @@ export class ProductionServer {
 
   async start(): Promise<void> {
     const firstLine = this.logLines.length;
-    const child = spawn(process.execPath, this.nodeArguments, {
-      env: this.settings,
-    });
+    const child = spawn(
+      process.execPath,
+      [...START_OPTIONS, ...this.nodeArguments],
+      {
+        env: this.settings,
+      },
+    );
     this.child = child;
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', line => this.logLines.push(line));
