@@ -11,7 +11,7 @@ import type { Storage } from './storage';
 // Without this file, the directory is only the place where a volume was mounted.
 const MARKER = '.paraph-store';
 const OWNER_ONLY = 0o600;
-// In Node's own 64 KB, a large download takes twice as long.
+// In Node's own 64 KB, a large download takes half as long again.
 const CHUNK_BYTES = 512 * 1024;
 
 /** Writes a new file, and syncs it. */

@@ -54,7 +54,7 @@ export async function wordsIn(pdf: Uint8Array) {
 
 export async function verdictOn(
   { api }: Pick<TestServer, 'api'>,
-  bytes: Uint8Array,
+  bytes: Uint8Array | Blob,
 ) {
   const { body } = await api.upload<Verdict>('/verify', [
     { name: 'file.pdf', bytes },
