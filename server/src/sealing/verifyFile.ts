@@ -38,14 +38,16 @@ export async function verifyFile(
 export async function scanFile(file: AsyncIterable<Buffer>): Promise<Scan> {
   const hash = createHash('sha256');
   let sealIds: string[] = [];
-  let window = Buffer.alloc(0);
+  let tail: Buffer = Buffer.alloc(0);
 
   for await (const chunk of file) {
     hash.update(chunk);
-    window = Buffer.concat([window.subarray(-LONGEST_MENTION), chunk]);
+    const seam = Buffer.concat([tail, chunk.subarray(0, LONGEST_MENTION)]);
+    const found = [...sealIdsIn(seam), ...sealIdsIn(chunk)];
     // A seal is at the end of its file, so the last ones matter.
-    sealIds = [...new Set([...sealIds, ...sealIdsIn(window)])].slice(
-      -MAX_SEAL_IDS,
+    sealIds = [...new Set([...sealIds, ...found])].slice(-MAX_SEAL_IDS);
+    tail = (chunk.length > LONGEST_MENTION ? chunk : seam).subarray(
+      -LONGEST_MENTION,
     );
   }
   return { sha256: hash.digest('hex'), sealIds };

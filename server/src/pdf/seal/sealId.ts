@@ -18,6 +18,10 @@ const MENTION = /(?:Paraph seal |\/ID\s{0,4}\[\s{0,4}<)([0-9a-fA-F]{32})/g;
 export const LONGEST_MENTION = 64;
 
 export function sealIdsIn(bytes: Buffer): string[] {
+  // Nearly all of a file has no mention, and is not worth copying into text.
+  if (!bytes.includes('Paraph seal ') && !bytes.includes('/ID')) {
+    return [];
+  }
   return [...bytes.toString('latin1').matchAll(MENTION)].map(([, id = '']) =>
     id.toLowerCase(),
   );

@@ -5,7 +5,7 @@ import { beforeAll, expect, it, onTestFinished } from 'vitest';
 import { makeContractPdf } from '../../../../dev/samples/contractPdf';
 import { makeSealCertificate } from '../../../../dev/standIns/sealCertificate';
 import { useTestServer } from '../../__tests__/support/useTestServer';
-import { newSealId, sealIdsIn } from '../../pdf/seal/sealId';
+import { newSealId, sealIdsIn, sealLabel } from '../../pdf/seal/sealId';
 import { loadSealKey } from '../../pdf/seal/sealKey';
 import { scanFile, verifyFile } from '../verifyFile';
 import { sealDocumentWith, verdictOn } from './support/sealed';
@@ -100,6 +100,18 @@ it('finds the seal however the upload is cut into chunks', async () => {
   ).toEqual({
     result: 'authentic',
   });
+});
+
+it('finds a lone mention of a seal wherever a large chunk ends in it', async () => {
+  const id = newSealId();
+  const padding = ' '.repeat(200);
+  const file = Buffer.from(padding + sealLabel(id) + padding);
+
+  for (let cut = 0; cut < file.length; cut++) {
+    const chunks = [file.subarray(0, cut), file.subarray(cut)];
+
+    expect((await scanFile(Readable.from(chunks))).sealIds).toEqual([id]);
+  }
 });
 
 it('asks for a file when none is sent', async () => {
