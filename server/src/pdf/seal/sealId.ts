@@ -13,13 +13,15 @@ export function sealLabel(sealId: string): string {
 }
 
 const MENTION = /(?:Paraph seal |\/ID\s{0,4}\[\s{0,4}<)([0-9a-fA-F]{32})/g;
+/** Whatever MENTION matches starts with one of these. */
+const MENTION_STARTS = ['Paraph seal ', '/ID'];
 
 /** No mention is longer, so chunks that overlap by this much miss none. */
 export const LONGEST_MENTION = 64;
 
 export function sealIdsIn(bytes: Buffer): string[] {
   // Nearly all of a file has no mention, and is not worth copying into text.
-  if (!bytes.includes('Paraph seal ') && !bytes.includes('/ID')) {
+  if (!MENTION_STARTS.some(start => bytes.includes(start))) {
     return [];
   }
   return [...bytes.toString('latin1').matchAll(MENTION)].map(([, id = '']) =>
