@@ -28,6 +28,7 @@ export class Threads {
     idleTimeout: SPARE_THREAD_IDLE_MS,
     resourceLimits: {
       maxOldGenerationSizeMb: 512,
+      // Node's --max-semi-space-size, which `npm start` passes, overrides this.
       maxYoungGenerationSizeMb: 12,
     },
     // A thread that blocks while it waits never collects its garbage.
